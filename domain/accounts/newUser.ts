@@ -1,0 +1,18 @@
+import type { Profile, User } from "./user";
+
+export const DEFAULT_USER_FIELDS = {
+  avatar: null,
+  profileVisibility: "university",
+  messagePolicy: "everyone",
+  defaultAudience: "university",
+  language: "en",
+} satisfies Partial<User>;
+
+export const DEFAULT_PROFILE_FIELDS = {
+  faculty: "",
+  headline: "",
+  links: [],
+  cover: null,
+  tokenBalance: 0,
+  friendCount: 0,
+} satisfies Omit<Profile, "id">;

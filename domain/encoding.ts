@@ -1,0 +1,12 @@
+import { fromByteArray, toByteArray } from "base64-js";
+
+export const encodeBase64 = fromByteArray;
+export const decodeBase64 = toByteArray;
+
+export function encodeUtf8(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+  return new TextDecoder().decode(bytes);
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../FunctionServices";
+
+export function createAssistantFunctions(services: FunctionServices) {
+  return {};
+}

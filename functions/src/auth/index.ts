@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../FunctionServices";
+
+export function createAuthFunctions(services: FunctionServices) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface IceServerProvider {
+  createIceServers(userId: string, now: number): { urls: string[] }[];
+}

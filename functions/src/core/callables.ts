@@ -1,0 +1,76 @@
+import { onCall, type CallableRequest, type CallableResponse } from "firebase-functions/https";
+import { z } from "zod";
+import { isSuspended, type Account } from "@domain/accounts/account";
+import type { CallableContract } from "@domain/callable";
+import { MINUTE_MS } from "@domain/time";
+import { findAccount } from "./accounts";
+import { enforceRateLimit, type RateLimit } from "./rateLimit";
+import { createRefusal } from "./refusal";
+
+const DEFAULT_RATE_LIMIT: RateLimit = { maxCount: 60, windowMs: MINUTE_MS };
+
+export interface RequestContext {
+  now: number;
+  request: CallableRequest<unknown>;
+  response: CallableResponse | undefined;
+}
+
+export interface CallerContext extends RequestContext {
+  account: Account;
+  deviceId: string;
+}
+
+type Handler<Contract extends CallableContract, Context> = (
+  input: z.output<Contract["input"]>,
+  context: Context,
+) => Promise<z.input<Contract["output"]>>;
+
+interface AccountCallableOptions {
+  /** Defaults to 60 calls a minute for each account. */
+  rateLimit?: RateLimit;
+  /** Suspended accounts are refused unless this is true. */
+  allowsSuspended?: boolean;
+}
+
+/** A callable that validates its input and needs no account. The handler limits its own rate. */
+export function createPublicCallable<Contract extends CallableContract>(
+  contract: Contract,
+  handleRequest: Handler<Contract, RequestContext>,
+) {
+  return onCall((request: CallableRequest<unknown>, response) => {
+    const parsed = z.safeParse<Contract["input"]>(contract.input, request.data);
+    if (!parsed.success) {
+      throw createRefusal("invalidInput", `${contract.name}: ${z.prettifyError(parsed.error)}`);
+    }
+    return handleRequest(parsed.data, { now: Date.now(), request, response });
+  });
+}
+
+/**
+ * A callable for signed-in devices. A revoked device's ID token stays valid for up to an hour, so
+ * every call checks the token's `deviceId` claim against the account.
+ */
+export function createAccountCallable<Contract extends CallableContract>(
+  contract: Contract,
+  handleRequest: Handler<Contract, CallerContext>,
+  { rateLimit = DEFAULT_RATE_LIMIT, allowsSuspended = false }: AccountCallableOptions = {},
+) {
+  return createPublicCallable(contract, async (input, context) => {
+    const { auth } = context.request;
+    const deviceId: unknown = auth?.token.deviceId;
+    if (!auth || typeof deviceId !== "string") {
+      throw createRefusal("signedOut", `${contract.name} requires a token with a deviceId claim`);
+    }
+    const [account] = await Promise.all([
+      findAccount(auth.uid),
+      enforceRateLimit(contract.name, auth.uid, rateLimit, context.now),
+    ]);
+    if (!account?.activeDeviceIds.includes(deviceId)) {
+      throw createRefusal("signedOut", `deviceId ${deviceId} is not active`);
+    }
+    if (!allowsSuspended && isSuspended(account, context.now)) {
+      throw createRefusal("suspended", `${contract.name} is not allowed for a suspended account`);
+    }
+    return handleRequest(input, { ...context, account, deviceId });
+  });
+}

@@ -1,0 +1,28 @@
+import { FieldValue, Timestamp } from "firebase-admin/firestore";
+import { firestore } from "./firebase";
+import { createRefusal } from "./refusal";
+
+export interface RateLimit {
+  maxCount: number;
+  windowMs: number;
+}
+
+/**
+ * Counts one `action` by `subjectId` in the current fixed window, and refuses it past the limit.
+ * The count is written before it is read, so parallel requests cannot exceed `maxCount`.
+ */
+export async function enforceRateLimit(
+  action: string,
+  subjectId: string,
+  { maxCount, windowMs }: RateLimit,
+  now: number,
+): Promise<void> {
+  const windowIndex = Math.floor(now / windowMs);
+  const expiresAt = Timestamp.fromMillis((windowIndex + 1) * windowMs);
+  const counter = firestore.doc(`rateLimits/${subjectId}_${action}_${windowIndex}`);
+  await counter.set({ subjectId, count: FieldValue.increment(1), expiresAt }, { merge: true });
+  const count: number = (await counter.get()).get("count");
+  if (count > maxCount) {
+    throw createRefusal("rateLimited", `${action} allows ${maxCount} calls in ${windowMs} ms`);
+  }
+}

@@ -1,0 +1,67 @@
+import type { Account } from "@domain/accounts/account";
+import type { User } from "@domain/accounts/user";
+import { parseDocument } from "@domain/documents";
+import { friendshipSchema, getBlockId, getPairId } from "@domain/friends/relationship";
+import { findUser } from "./accounts";
+import { firestore } from "./firebase";
+import { createRefusal } from "./refusal";
+
+export async function isBlockedEitherWay(userId: string, otherUserId: string): Promise<boolean> {
+  const blocks = await firestore.getAll(
+    firestore.doc(`blocks/${getBlockId(userId, otherUserId)}`),
+    firestore.doc(`blocks/${getBlockId(otherUserId, userId)}`),
+  );
+  return blocks.some((block) => block.exists);
+}
+
+/** Everyone whom `userId` blocked, and everyone who blocked `userId`. */
+export async function listBlockedEitherWay(userId: string): Promise<Set<string>> {
+  const blocks = firestore.collection("blocks");
+  const [outgoing, incoming] = await Promise.all([
+    blocks.where("blockerId", "==", userId).get(),
+    blocks.where("blockedId", "==", userId).get(),
+  ]);
+  return new Set<string>([
+    ...outgoing.docs.map((block) => block.get("blockedId")),
+    ...incoming.docs.map((block) => block.get("blockerId")),
+  ]);
+}
+
+export async function areFriends(userId: string, otherUserId: string): Promise<boolean> {
+  const friendship = await firestore.doc(`friendships/${getPairId(userId, otherUserId)}`).get();
+  return friendship.get("state") === "accepted";
+}
+
+export async function listFriendIds(userId: string): Promise<string[]> {
+  const friendships = await firestore
+    .collection("friendships")
+    .where("userIds", "array-contains", userId)
+    .where("state", "==", "accepted")
+    .get();
+  return friendships.docs
+    .map((snapshot) => parseDocument(friendshipSchema, snapshot))
+    .map(({ userA, userB }) => (userA === userId ? userB : userA));
+}
+
+/** Refuses with the same `notFound` for a missing user, another university and a block. */
+export async function getVisibleUser(viewer: Account, userId: string): Promise<User> {
+  const [user, isBlocked] = await Promise.all([
+    findUser(userId),
+    isBlockedEitherWay(viewer.id, userId),
+  ]);
+  if (user?.universityId !== viewer.universityId || isBlocked) {
+    throw createRefusal("notFound", `userId ${userId} was not found`);
+  }
+  return user;
+}
+
+/** Like `getVisibleUser`, and refuses with `friendsOnly` when `messagePolicy` excludes the sender. */
+export async function getReachableUser(sender: Account, userId: string): Promise<User> {
+  const user = await getVisibleUser(sender, userId);
+  if (user.messagePolicy === "friends" && !(await areFriends(sender.id, userId))) {
+    throw createRefusal("friendsOnly", `userId ${userId} accepts messages only from friends`, {
+      userId,
+    });
+  }
+  return user;
+}

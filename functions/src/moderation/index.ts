@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../FunctionServices";
+
+export function createModerationFunctions(services: FunctionServices) {
+  return {};
+}

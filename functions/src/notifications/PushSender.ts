@@ -1,0 +1,3 @@
+export interface PushSender {
+  send(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { FunctionServices } from "../FunctionServices";
+
+export function createPlansFunctions(services: FunctionServices) {
+  return {};
+}

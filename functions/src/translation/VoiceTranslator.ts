@@ -1,0 +1,3 @@
+export interface VoiceTranslator {
+  translate(): Promise<void>;
+}
