@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { radii, spacing } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Called after `onClose`. */
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Confirms a destructive action. Every other choice belongs in a sheet. */
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!isOpen) return null;
+
+  function handleConfirm() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t("actions.close")}
+        contentContainerStyle={styles.dialog}
+      >
+        <View role="alertdialog" style={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text tone="onSurfaceVariant" style={styles.message}>
+            {message}
+          </Text>
+          <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
+          <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: { margin: spacing.xl, borderRadius: radii.media, backgroundColor: colors.surface },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  message: { marginBottom: spacing.md },
+}));

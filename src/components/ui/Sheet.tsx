@@ -1,0 +1,84 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radii, spacing } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+import { useBottomInset } from "./Screen";
+import { Text } from "./Text";
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title?: string;
+  /** Rendered in a portal: it has the session and `useNavigation`, but not the screen's route. */
+  children: ReactNode;
+}
+
+/** A bottom sheet as high as its content. A closed sheet mounts nothing. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      modalRef.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      topInset={top}
+      stackBehavior="push"
+      onDismiss={onClose}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView aria-modal contentContainerStyle={{ paddingBottom }}>
+        {title && (
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+        )}
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("actions.close")}
+      accessibilityHint=""
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { borderRadius: radii.media, backgroundColor: colors.surface },
+  handle: { width: 40, backgroundColor: colors.onSurfaceCaption },
+  title: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+}));

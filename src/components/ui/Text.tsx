@@ -1,0 +1,41 @@
+import type { TextProps as NativeTextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
+import type { ColorName } from "@/styles/colors";
+import { useTheme } from "@/styles/theme";
+import { fontFamilies, typography, type TextVariant } from "@/styles/typography";
+
+/** Display type is already large; scaling it further would leave one word on a line. */
+const MAX_DISPLAY_SCALE = 1.3;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** A theme colour. */
+  tone?: ColorName;
+  /** Replaces `tone`, for text on an accent (`accents.pink.onFill`). */
+  color?: string;
+  align?: "center" | "right";
+}
+
+export function Text({
+  variant = "body",
+  tone = "onSurface",
+  color,
+  align,
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const font = typography[variant];
+  return (
+    <PaperText
+      maxFontSizeMultiplier={
+        font.fontFamily === fontFamilies.display ? MAX_DISPLAY_SCALE : undefined
+      }
+      {...props}
+      style={[font, { color: color ?? colors[tone] }, align && { textAlign: align }, style]}
+    >
+      {children}
+    </PaperText>
+  );
+}

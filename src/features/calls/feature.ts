@@ -1,0 +1,7 @@
+import type { Feature } from "@/navigation/routes";
+
+export type CallRoutes = {
+  Call: { callId: string };
+};
+
+export const callsFeature: Feature<keyof CallRoutes> = { screens: {} };

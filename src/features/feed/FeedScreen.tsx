@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { Header } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+
+export function FeedScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header leading="none" title={t("tabs.Feed")} />
+    </Screen>
+  );
+}

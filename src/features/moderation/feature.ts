@@ -1,0 +1,11 @@
+import type { Feature } from "@/navigation/routes";
+
+export type ModerationRoutes = {
+  Report:
+    | { targetType: "user" | "post" | "plan"; targetId: string }
+    | { targetType: "comment"; targetId: string; postId: string }
+    | { targetType: "message"; targetId: string; conversationId: string };
+  ModerationQueue: undefined;
+};
+
+export const moderationFeature: Feature<keyof ModerationRoutes> = { screens: {} };

@@ -1,0 +1,3 @@
+export interface CallTransport {
+  open(): void;
+}

@@ -1,0 +1,4 @@
+export interface DateTimePickerProps {
+  value: number;
+  onChange(value: number): void;
+}

@@ -1,0 +1,3 @@
+export interface MediaServices {
+  store: null;
+}

@@ -1,0 +1,115 @@
+import { doc, type DocumentReference, type Query } from "firebase/firestore";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { listenToDocument, listenToQuery } from "../firebase/listeners";
+import { defineSessionSingleton, type Session } from "./session";
+
+export interface RemoteState<Value> {
+  /** Undefined until the cache or the server has answered. */
+  value: Value | undefined;
+  /** Why the listener ended, or null while it is live. */
+  failureReason: string | null;
+}
+
+/** A live value that is served from the cache first. It listens only while someone retains it. */
+export interface RemoteValue<Value> {
+  store: StoreApi<RemoteState<Value>>;
+  /** Returns the release function. */
+  retain(): () => void;
+  /** Listens again: after a failure, or to have the rules checked again. */
+  reload(): void;
+}
+
+type Listen<Value> = (observer: {
+  onValue(value: Value): void;
+  onFailure(reason: string): void;
+}) => () => void;
+
+function createRemoteValue<Value>(
+  session: Session,
+  cacheKey: string,
+  schema: z.ZodType<Value>,
+  listen: Listen<Value>,
+): RemoteValue<Value> {
+  const store = createStore<RemoteState<Value>>(() => ({ value: undefined, failureReason: null }));
+  let retainCount = 0;
+  let unsubscribe: (() => void) | undefined;
+
+  function handleValue(value: Value): void {
+    if (JSON.stringify(value) === JSON.stringify(store.getState().value)) return;
+    store.setState({ value });
+    void session.cache.writeEvictable(cacheKey, value);
+  }
+
+  function stopListening(): void {
+    unsubscribe?.();
+    unsubscribe = undefined;
+  }
+
+  function startListening(): void {
+    stopListening();
+    if (store.getState().failureReason) store.setState({ failureReason: null });
+    unsubscribe = listen({
+      onValue: handleValue,
+      onFailure: (failureReason) => store.setState({ failureReason }),
+    });
+  }
+
+  void session.cache.read(cacheKey, schema).then((value) => {
+    if (store.getState().value === undefined && value !== undefined) store.setState({ value });
+  });
+  session.onClose(stopListening);
+
+  return {
+    store,
+    retain() {
+      retainCount += 1;
+      if (retainCount === 1) startListening();
+      return () => {
+        retainCount -= 1;
+        if (retainCount === 0) stopListening();
+      };
+    },
+    reload() {
+      if (retainCount > 0) startListening();
+    },
+  };
+}
+
+/** The value is null when the document is missing and when the rules deny it: the two look alike. */
+export function createRemoteDocument<Value>(
+  session: Session,
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): RemoteValue<Value | null> {
+  return createRemoteValue(session, reference.path, schema.nullable(), ({ onValue, onFailure }) =>
+    listenToDocument(reference, schema, {
+      onValue,
+      onFailure: (reason) => (reason === "forbidden" ? onValue(null) : onFailure(reason)),
+    }),
+  );
+}
+
+export function createRemoteQuery<Value>(
+  session: Session,
+  cacheKey: string,
+  query: Query,
+  schema: z.ZodType<Value>,
+): RemoteValue<Value[]> {
+  return createRemoteValue(session, cacheKey, z.array(schema), (observer) =>
+    listenToQuery(query, schema, observer),
+  );
+}
+
+/** Returns a getter of the session's one `RemoteValue` for each document of `collectionPath`. */
+export function defineRemoteDocuments<Value>(collectionPath: string, schema: z.ZodType<Value>) {
+  const getDocuments = defineSessionSingleton(() => new Map<string, RemoteValue<Value | null>>());
+  return (session: Session, id: string): RemoteValue<Value | null> => {
+    const documents = getDocuments(session);
+    const document =
+      documents.get(id) ??
+      createRemoteDocument(session, doc(session.firestore, collectionPath, id), schema);
+    documents.set(id, document);
+    return document;
+  };
+}
