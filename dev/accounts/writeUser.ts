@@ -1,0 +1,62 @@
+import { FieldValue, Timestamp } from "firebase-admin/firestore";
+import { DEFAULT_PROFILE_FIELDS, DEFAULT_USER_FIELDS } from "@domain/accounts/newUser";
+import type { Profile, User } from "@domain/accounts/user";
+import type { Identity } from "@/services/session/identity";
+import { auth, firestore } from "../../functions/src/core/firebase";
+
+export interface UserFields {
+  user: Pick<User, "handle" | "displayName"> & Partial<Omit<User, "id">>;
+  profile?: Partial<Omit<Profile, "id">>;
+  /** Firestore values, such as `{ role: "moderator" }`. */
+  account?: object;
+}
+
+/** Writes what sign-in and Onboarding would have written for `identity`. */
+export async function writeUser(
+  identity: Identity,
+  { user, profile, account }: UserFields,
+): Promise<void> {
+  const { userId, universityId, email } = identity;
+  const batch = firestore.batch();
+  batch.set(firestore.doc(`accounts/${userId}`), {
+    universityId,
+    role: "member",
+    status: "active",
+    suspendedUntil: null,
+    suspensionReason: null,
+    tokenBalance: 0,
+    activeDeviceIds: [],
+    createdAt: Timestamp.fromMillis(identity.linkedAt),
+    ...account,
+  });
+  batch.set(firestore.doc(`users/${userId}`), { ...DEFAULT_USER_FIELDS, universityId, ...user });
+  batch.set(firestore.doc(`profiles/${userId}`), { ...DEFAULT_PROFILE_FIELDS, ...profile });
+  batch.set(firestore.doc(`handles/${user.handle}`), { userId });
+  await Promise.all([batch.commit(), auth.createUser({ uid: userId, email })]);
+  await writeDevice(identity);
+}
+
+/** Links a device without updating the user's conversations. */
+export async function writeDevice({
+  userId,
+  deviceId,
+  publicKey,
+  linkedAt,
+}: Identity): Promise<void> {
+  const linkTime = Timestamp.fromMillis(linkedAt);
+  const device = {
+    userId,
+    publicKey,
+    name: "Pixel 9",
+    linkedAt: linkTime,
+    lastSeen: linkTime,
+    revoked: false,
+  };
+  await firestore
+    .batch()
+    .set(firestore.doc(`devices/${deviceId}`), device)
+    .update(firestore.doc(`accounts/${userId}`), {
+      activeDeviceIds: FieldValue.arrayUnion(deviceId),
+    })
+    .commit();
+}

@@ -1,0 +1,2 @@
+console.log("classmate started");
+setInterval(() => {}, 60_000);

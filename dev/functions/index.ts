@@ -1,0 +1,4 @@
+import { createFunctions } from "../../functions/src/createFunctions";
+import { createDevFunctionServices } from "./services";
+
+export = createFunctions(createDevFunctionServices());

@@ -1,0 +1,5 @@
+import { Router } from "express";
+
+export function createMediaRouter(storageDirectory: string): Router {
+  return Router();
+}

@@ -1,0 +1,1 @@
+export async function seedAttachments(now: number): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedCalls(now: number): Promise<void> {}

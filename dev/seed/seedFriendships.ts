@@ -1,0 +1,1 @@
+export async function seedFriendships(now: number): Promise<void> {}

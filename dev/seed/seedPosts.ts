@@ -1,0 +1,1 @@
+export async function seedPosts(now: number): Promise<void> {}

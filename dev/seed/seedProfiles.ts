@@ -1,0 +1,1 @@
+export async function seedProfiles(now: number): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { DateTimePickerProps } from "@/services/dateTimePicker/DateTimePickerProps";
+
+export function FakeDateTimePicker(props: DateTimePickerProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AssistantModel } from "../../functions/src/assistant/AssistantModel";
+
+export function createFakeAssistantModel(): AssistantModel | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CallTransport } from "@/services/calls/CallTransport";
+
+export function createFakeCallTransport(): CallTransport | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { VoiceTranslator } from "../../functions/src/translation/VoiceTranslator";
+
+export function createFakeVoiceTranslator(): VoiceTranslator | null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { setLogLevel } from "firebase/firestore";
+import { runCleanups } from "../cleanup";
+
+// The SDK logs every denied request and dropped connection, which many tests cause on purpose.
+setLogLevel("silent");
+
+afterEach(runCleanups);
