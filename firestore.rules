@@ -106,5 +106,15 @@ service cloud.firestore {
       allow get: if isOwner(userId)
         || isInAudience(userId, resource.data.universityId, 'university');
     }
+
+    // ---- Assistant ----
+
+    match /accounts/{userId}/assistantTurns/{turnId} {
+      allow read: if isOwner(userId);
+    }
+
+    match /assistantQuotas/{userId} {
+      allow get: if isOwner(userId);
+    }
   }
 }

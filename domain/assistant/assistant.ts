@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { defineCallable } from "../callable";
+import { createTextSchema, idSchema, timestampSchema } from "../schemas";
+
+export const DAILY_QUESTION_LIMIT = 30;
+export const MAX_QUESTION_LENGTH = 1000;
+
+export const questionSchema = createTextSchema(MAX_QUESTION_LENGTH).min(1, "required");
+
+/** `accounts/{userId}/assistantTurns/{id}`: written only by the server. */
+export const assistantTurnSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  /** Shared by a question and its answer. */
+  exchangeId: idSchema,
+  role: z.enum(["user", "assistant"]),
+  text: z.string(),
+  /** False for an answer that was stopped or broke off. */
+  isComplete: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type AssistantTurn = z.infer<typeof assistantTurnSchema>;
+
+/** `assistantQuotas/{userId}`: the questions asked on the day `dayKey`. Written only by the server. */
+export const assistantQuotaSchema = z.object({ dayKey: z.string(), questionCount: z.int() });
+export type AssistantQuota = z.infer<typeof assistantQuotaSchema>;
+
+export function countRemainingQuestions(quota: AssistantQuota | null, dayKey: string): number {
+  return DAILY_QUESTION_LIMIT - (quota?.dayKey === dayKey ? quota.questionCount : 0);
+}
+
+/** Streams the answer as string chunks. Repeating an `exchangeId` replaces that exchange. */
+export const askAssistant = defineCallable({
+  name: "askAssistant",
+  input: z.object({ exchangeId: z.string().regex(/^[\w-]{1,64}$/), question: questionSchema }),
+  output: z.object({ answer: z.string() }),
+});
+
+export const clearAssistantHistory = defineCallable({
+  name: "clearAssistantHistory",
+  input: z.object({}),
+  output: z.null(),
+});
