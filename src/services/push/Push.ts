@@ -1,5 +1,20 @@
+import type { NotificationTarget } from "@domain/notifications/notification";
+import type { PushToken } from "@domain/notifications/push";
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  target: NotificationTarget;
+  /** False when it arrived while the app was open, and the system did not show it. */
+  isTapped: boolean;
+}
+
 export interface Push {
-  /** Asks for permission if needed. Resolves to the device's push token, or null when refused. */
-  register(): Promise<string | null>;
-  onMessage(handler: (message: unknown) => void): () => void;
+  /**
+   * Resolves to the device's token, or to null without permission. It asks for permission unless
+   * `shouldPrompt` is false.
+   */
+  register(options?: { shouldPrompt: boolean }): Promise<PushToken | null>;
+  /** Also passes on the tap that launched the app. Returns the unsubscribe function. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
 }

@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { defineCallable } from "../callable";
+import { pushTokenSchema } from "./push";
+
+export const MAX_LISTED_NOTIFICATION_COUNT = 100;
+
+export const registerPushTokenCallable = defineCallable({
+  name: "registerPushToken",
+  input: pushTokenSchema,
+  output: z.null(),
+});
+
+/** Marks the caller's notifications that were created at or before `upTo`. */
+export const markNotificationsReadCallable = defineCallable({
+  name: "markNotificationsRead",
+  input: z.object({ upTo: z.number() }),
+  output: z.null(),
+});

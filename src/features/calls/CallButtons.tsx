@@ -1,0 +1,3 @@
+export function CallButtons(_props: { conversationId: string }) {
+  return null;
+}
