@@ -25,7 +25,7 @@ type Listen<Value> = (observer: {
   onFailure(reason: string): void;
 }) => () => void;
 
-function createRemoteValue<Value>(
+export function createRemoteValue<Value>(
   session: Session,
   cacheKey: string,
   schema: z.ZodType<Value>,
