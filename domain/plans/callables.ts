@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { defineCallable } from "../callable";
+import { idSchema } from "../schemas";
+
+const planInputSchema = z.object({ planId: idSchema });
+
+/** Refuses with `planFull`, `planClosed` or `removedFromPlan`. */
+export const joinPlanCallable = defineCallable({
+  name: "joinPlan",
+  input: planInputSchema,
+  output: z.null(),
+});
+
+/** Refuses with `hostCannotLeave` or `planClosed`. */
+export const leavePlanCallable = defineCallable({
+  name: "leavePlan",
+  input: planInputSchema,
+  output: z.null(),
+});
+
+/** For the host. The attendee cannot join that plan again. */
+export const removeAttendeeCallable = defineCallable({
+  name: "removeAttendee",
+  input: planInputSchema.extend({ userId: idSchema }),
+  output: z.null(),
+});
+
+export const cancelPlanCallable = defineCallable({
+  name: "cancelPlan",
+  input: planInputSchema,
+  output: z.null(),
+});

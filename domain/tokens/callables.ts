@@ -1,0 +1,9 @@
+import { z } from "zod";
+import { defineCallable } from "../callable";
+
+/** Gives the daily award unless the caller has it. `dayKey` is the day by the server's clock. */
+export const claimDailyOpenCallable = defineCallable({
+  name: "claimDailyOpen",
+  input: z.object({}),
+  output: z.object({ dayKey: z.string() }),
+});
