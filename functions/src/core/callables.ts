@@ -46,6 +46,15 @@ export function createPublicCallable<Contract extends CallableContract>(
   });
 }
 
+/** The device that `verifyCode` issued the request's token to. It may be pending or revoked. */
+export function getTokenDevice({ auth }: CallableRequest<unknown>) {
+  const deviceId: unknown = auth?.token.deviceId;
+  if (!auth || typeof deviceId !== "string") {
+    throw createRefusal("signedOut", "the request requires a token with a deviceId claim");
+  }
+  return { userId: auth.uid, deviceId };
+}
+
 /**
  * A callable for signed-in devices. A revoked device's ID token stays valid for up to an hour, so
  * every call checks the token's `deviceId` claim against the account.
@@ -56,14 +65,10 @@ export function createAccountCallable<Contract extends CallableContract>(
   { rateLimit = DEFAULT_RATE_LIMIT, allowsSuspended = false }: AccountCallableOptions = {},
 ) {
   return createPublicCallable(contract, async (input, context) => {
-    const { auth } = context.request;
-    const deviceId: unknown = auth?.token.deviceId;
-    if (!auth || typeof deviceId !== "string") {
-      throw createRefusal("signedOut", `${contract.name} requires a token with a deviceId claim`);
-    }
+    const { userId, deviceId } = getTokenDevice(context.request);
     const [account] = await Promise.all([
-      findAccount(auth.uid),
-      enforceRateLimit(contract.name, auth.uid, rateLimit, context.now),
+      findAccount(userId),
+      enforceRateLimit(contract.name, userId, rateLimit, context.now),
     ]);
     if (!account?.activeDeviceIds.includes(deviceId)) {
       throw createRefusal("signedOut", `deviceId ${deviceId} is not active`);
