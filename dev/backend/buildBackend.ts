@@ -22,6 +22,8 @@ export function getBuildOptions(portOffset: number, functionsEntry: string): Bui
     platform: "node",
     target: "node20",
     external: Object.keys(functionsPackage.dependencies),
+    // The emulator lists the Functions in a process that inherits no environment.
+    define: { "process.env.PORT_OFFSET": JSON.stringify(String(portOffset)) },
     sourcemap: "inline",
   };
 }

@@ -1,10 +1,10 @@
-import { rmSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from "../ports";
 import { getBackendDirectory, getBuildOptions, writeFirebaseProject } from "./buildBackend";
 import { createBackendEnvironment } from "./environment";
-import { assertPortsFree, findProgram } from "./prerequisites";
+import { assertPortsFree, findProgram, SetupError } from "./prerequisites";
 import type { ProcessGroup } from "./processGroup";
 
 export const DEV_FUNCTIONS_ENTRY = "dev/functions/index.ts";
@@ -35,6 +35,7 @@ export async function startBackend(
 
   const directory = getBackendDirectory(portOffset);
   const env = { ...createBackendEnvironment(portOffset), ...extraEnv };
+  const emulatorLogPath = join(directory, "emulators.log");
   rmSync(directory, { recursive: true, force: true });
   writeFirebaseProject(portOffset, host);
   await build(getBuildOptions(portOffset, functionsEntry));
@@ -51,7 +52,7 @@ export async function startBackend(
       ],
       cwd: directory,
       env: { ...env, TMPDIR: directory, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
-      logPath: join(directory, "emulators.log"),
+      logPath: emulatorLogPath,
       readyPattern: /All emulators ready/,
     }),
     group.startServer({
@@ -74,6 +75,9 @@ export async function startBackend(
       readyPattern: /listening/,
     }),
   ]);
+  if (readFileSync(emulatorLogPath, "utf8").includes("Failed to load function")) {
+    throw new SetupError(`The Functions did not load. The cause is in ${emulatorLogPath}.`);
+  }
 }
 
 /** Starts a backend on ports of its own, unless `PORT_OFFSET` names one that is already running. */
