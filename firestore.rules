@@ -107,6 +107,411 @@ service cloud.firestore {
         || isInAudience(userId, resource.data.universityId, 'university');
     }
 
+    // ---- Profiles, friendships and blocks ----
+
+    // The same pattern as HTTPS_LINK_PATTERN in domain/profile/links.ts.
+    function isHttpsLinkAt(links, index) {
+      return links.size() <= index
+        || (isLineWithin(links[index], 300)
+          && links[index].matches('(?i)https://[^\\s/?#@\\\\.]+(\\.[^\\s/?#@\\\\.]+)+([/?#]\\S*)?'));
+    }
+
+    function isValidProfile(profile) {
+      return isLineWithin(profile.faculty, 60)
+        && isLineWithin(profile.headline, 80)
+        && (profile.cover == null || (isMediaReference(profile.cover) && profile.cover.kind == 'photo'))
+        && profile.links is list
+        && profile.links.size() <= 5
+        && isHttpsLinkAt(profile.links, 0)
+        && isHttpsLinkAt(profile.links, 1)
+        && isHttpsLinkAt(profile.links, 2)
+        && isHttpsLinkAt(profile.links, 3)
+        && isHttpsLinkAt(profile.links, 4);
+    }
+
+    match /profiles/{userId} {
+      allow get: if isOwner(userId)
+        || isInAudience(userId, getUser(userId).universityId, getUser(userId).profileVisibility);
+      allow update: if isOwner(userId)
+        && !isSuspended()
+        && changesOnly(['faculty', 'headline', 'links', 'cover'])
+        && isValidProfile(request.resource.data);
+    }
+
+    match /friendships/{pairId} {
+      allow read: if isActiveDevice() && request.auth.uid in resource.data.userIds;
+    }
+
+    function isValidBlock(blockId, block) {
+      return hasExactFields(block, ['blockerId', 'blockedId', 'blockedName', 'blockedHandle', 'createdAt'])
+        && isId(block.blockedId)
+        && block.blockedId != block.blockerId
+        && blockId == block.blockerId + '_' + block.blockedId
+        && isMemberOf(getUser(block.blockedId).universityId)
+        && isLineWithin(block.blockedName, 50)
+        && isLineWithin(block.blockedHandle, 20)
+        && block.createdAt == request.time;
+    }
+
+    // Writes test the id, not the stored document, so that repeating one succeeds.
+    match /blocks/{blockId} {
+      allow read: if isOwner(resource.data.blockerId);
+      allow create, update: if isOwner(request.resource.data.blockerId)
+        && isValidBlock(blockId, request.resource.data);
+      allow delete: if isOwner(blockId.split('_')[0]);
+    }
+
+    match /accounts/{userId}/hiddenUsers/{otherUserId} {
+      allow read: if isOwner(userId);
+    }
+
+    // ---- Chats ----
+
+    function getConversation(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+    }
+
+    function isConversationMember(conversationId) {
+      return isActiveDevice() && request.auth.uid in getConversation(conversationId).memberIds;
+    }
+
+    function canWriteToConversation(conversation) {
+      let memberIds = conversation.memberIds;
+      return isActiveDevice()
+        && !isSuspended()
+        && request.auth.uid in memberIds
+        && !conversation.isLocked
+        && (conversation.type != 'direct'
+          || canMessage(memberIds[0] == request.auth.uid ? memberIds[1] : memberIds[0]));
+    }
+
+    // A wrapped key is 48 bytes, or 64 characters of base64. The ciphertext limit holds the longest
+    // text that the app accepts.
+    function isEnvelopeFor(data, deviceKeys) {
+      return data.senderDeviceId == request.auth.token.deviceId
+        && data.senderPublicKey == deviceKeys[data.senderDeviceId].publicKey
+        && data.ciphertext is string
+        && data.ciphertext.size() <= 262144
+        && data.wrappedKeys is map
+        && data.wrappedKeys.keys().toSet() == deviceKeys.keys().toSet()
+        && data.wrappedKeys.values().join('').size() == deviceKeys.size() * 64;
+    }
+
+    function isNewMessage(data, conversationId, conversation) {
+      return canWriteToConversation(conversation)
+        && hasExactFields(data, ['conversationId', 'senderId', 'recipientIds', 'kind', 'sentAt',
+          'updatedAt', 'senderDeviceId', 'senderPublicKey', 'ciphertext', 'wrappedKeys'])
+        && data.conversationId == conversationId
+        && data.senderId == request.auth.uid
+        && data.recipientIds == conversation.memberIds
+        && data.kind in ['text', 'photo', 'video', 'voice', 'reaction']
+        && data.sentAt == request.time
+        && data.updatedAt == request.time
+        && isEnvelopeFor(data, conversation.deviceKeys);
+    }
+
+    function isSenderTombstone(data) {
+      return hasExactFields(data, ['conversationId', 'senderId', 'recipientIds', 'kind', 'sentAt',
+          'updatedAt', 'deletedBy'])
+        && !data.diff(resource.data).affectedKeys()
+          .hasAny(['conversationId', 'senderId', 'recipientIds', 'sentAt'])
+        && data.kind == 'deleted'
+        && data.deletedBy == 'sender'
+        && data.updatedAt == request.time;
+    }
+
+    // The times are those of messages, rounded up to a millisecond, and never go back.
+    function isReceiptOf(data, conversationId) {
+      return hasExactFields(data, ['conversationId', 'userId', 'deliveredAt', 'readAt'])
+        && data.conversationId == conversationId
+        && data.userId == request.auth.uid
+        && data.deliveredAt is timestamp
+        && data.readAt is timestamp
+        && data.readAt <= data.deliveredAt
+        && data.deliveredAt <= request.time + duration.value(1, 's')
+        && (resource == null
+          || (data.deliveredAt >= resource.data.deliveredAt && data.readAt >= resource.data.readAt));
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if isActiveDevice() && request.auth.uid in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        allow create: if isId(messageId)
+          && isNewMessage(request.resource.data, conversationId, getConversation(conversationId));
+        allow update: if isOwner(resource.data.senderId)
+          && !(resource.data.kind in ['system', 'deleted'])
+          && isSenderTombstone(request.resource.data);
+      }
+
+      match /receipts/{userId} {
+        allow read: if isConversationMember(conversationId);
+        allow create, update: if isOwner(userId)
+          && isConversationMember(conversationId)
+          && isReceiptOf(request.resource.data, conversationId);
+      }
+
+      match /typing/{userId} {
+        allow get: if isConversationMember(conversationId);
+        allow create, update: if isOwner(userId)
+          && getConversation(conversationId).type == 'direct'
+          && canWriteToConversation(getConversation(conversationId))
+          && hasExactFields(request.resource.data, ['typedAt'])
+          && request.resource.data.typedAt == request.time;
+      }
+    }
+
+    match /{path=**}/messages/{messageId} {
+      allow read: if isActiveDevice() && request.auth.uid in resource.data.recipientIds;
+    }
+
+    match /{path=**}/receipts/{userId} {
+      allow list: if isOwner(resource.data.userId);
+    }
+
+    match /accounts/{userId}/chatSettings/{conversationId} {
+      allow read, delete: if isOwner(userId);
+      allow create, update: if isOwner(userId)
+        && isConversationMember(conversationId)
+        && hasExactFields(request.resource.data, ['isMuted', 'isPinned'])
+        && request.resource.data.isMuted is bool
+        && request.resource.data.isPinned is bool;
+    }
+
+    // ---- Posts and stories ----
+
+    // An entry names a target and who may list it. The target's own rule decides who reads that.
+    function isEntryForRequester() {
+      return isActiveDevice()
+        && (resource.data.audienceKey == request.auth.uid
+          || resource.data.audienceKey == getAccount().universityId);
+    }
+
+    function getPost(postId) {
+      return get(/databases/$(database)/documents/posts/$(postId)).data;
+    }
+
+    // A story ends by its server-assigned createdAt, whether or not the cleanup has run.
+    function canReadPost(post) {
+      return isInAudience(post.authorId, post.universityId, post.audience)
+        && (post.hidden == false || post.authorId == request.auth.uid)
+        && (post.isStory == false || request.time < post.createdAt + duration.value(24, 'h'));
+    }
+
+    function canReactToPost(post) {
+      return canReadPost(post) && post.isStory == false && post.hidden == false && !isSuspended();
+    }
+
+    function canListPostsOf(authorId) {
+      return authorId == request.auth.uid
+        || getUser(authorId).profileVisibility == 'university'
+        || (getUser(authorId).profileVisibility == 'friends' && isFriendOf(authorId));
+    }
+
+    function hasPostBody(post) {
+      return isTextWithin(post.text, 2000) && (post.text.trim() != '' || post.media.size() > 0);
+    }
+
+    function isPhotoOrAbsent(media, index) {
+      return media.size() <= index || isPostMedia(media[index], 'photo');
+    }
+
+    function isPostMedia(reference, kind) {
+      return isMediaReference(reference) && reference.kind == kind;
+    }
+
+    function hasPostMedia(media, mediaType) {
+      return media is list && (
+        (mediaType == 'none' && media.size() == 0)
+        || (mediaType == 'video' && media.size() == 1 && isPostMedia(media[0], 'video'))
+        || (mediaType == 'photo' && media.size() <= 10 && isPostMedia(media[0], 'photo')
+          && isPhotoOrAbsent(media, 1) && isPhotoOrAbsent(media, 2) && isPhotoOrAbsent(media, 3)
+          && isPhotoOrAbsent(media, 4) && isPhotoOrAbsent(media, 5) && isPhotoOrAbsent(media, 6)
+          && isPhotoOrAbsent(media, 7) && isPhotoOrAbsent(media, 8) && isPhotoOrAbsent(media, 9)));
+    }
+
+    function isNewPost(post) {
+      return hasExactFields(post, ['authorId', 'universityId', 'text', 'media', 'mediaType',
+          'isStory', 'audience', 'createdAt', 'editedAt', 'expiresAt', 'hidden', 'likeCount',
+          'commentCount'])
+        && post.authorId == request.auth.uid
+        && post.audience in ['university', 'friends']
+        && post.isStory is bool
+        && post.createdAt == request.time
+        && post.editedAt == null
+        && post.expiresAt == null
+        && post.hidden == false
+        && post.likeCount == 0
+        && post.commentCount == 0
+        && hasPostBody(post)
+        && hasPostMedia(post.media, post.mediaType)
+        && (!post.isStory || post.media.size() <= 1);
+    }
+
+    function isNewComment(comment, postId) {
+      return hasExactFields(comment,
+          ['postId', 'authorId', 'universityId', 'text', 'hidden', 'createdAt'])
+        && comment.postId == postId
+        && comment.authorId == request.auth.uid
+        && comment.universityId == getAccount().universityId
+        && isTextWithin(comment.text, 500)
+        && comment.text.trim() != ''
+        && comment.hidden == false
+        && comment.createdAt == request.time;
+    }
+
+    match /feedEntries/{entryId} {
+      allow list: if isEntryForRequester();
+    }
+
+    match /posts/{postId} {
+      allow get: if canReadPost(resource.data);
+      // A profile's grid. The query must name the author and every other field tested here.
+      allow list: if resource.data.isStory == false
+        && resource.data.hidden == false
+        && isInAudience(resource.data.authorId, resource.data.universityId, resource.data.audience)
+        && canListPostsOf(resource.data.authorId);
+      allow create: if isMemberOf(request.resource.data.universityId)
+        && !isSuspended()
+        && isId(postId)
+        && isNewPost(request.resource.data);
+      // Hidden posts are frozen, so that a moderator restores only the text that was reviewed.
+      allow update: if isOwner(resource.data.authorId)
+        && canReactToPost(resource.data)
+        && changesOnly(['text', 'editedAt'])
+        && request.resource.data.editedAt == request.time
+        && hasPostBody(request.resource.data);
+      allow delete: if isOwner(resource.data.authorId);
+
+      match /likes/{userId} {
+        allow get, delete: if isOwner(userId);
+        allow create: if isOwner(userId)
+          && canReactToPost(getPost(postId))
+          && request.resource.data == { 'userId': userId, 'createdAt': request.time };
+      }
+
+      match /commentEntries/{entryId} {
+        allow list: if isEntryForRequester() && canReadPost(getPost(postId));
+      }
+
+      match /comments/{commentId} {
+        allow get: if canReadPost(getPost(postId))
+          && resource.data.hidden == false
+          && !isBlockedEitherWay(resource.data.authorId);
+        allow create: if canReactToPost(getPost(postId))
+          && isId(commentId)
+          && isNewComment(request.resource.data, postId);
+        allow delete: if isOwner(resource.data.authorId);
+      }
+    }
+
+    match /accounts/{userId}/savedPosts/{postId} {
+      allow read, delete: if isOwner(userId);
+      allow create: if isOwner(userId)
+        && canReadPost(getPost(postId))
+        && getPost(postId).isStory == false
+        && request.resource.data == { 'targetId': postId, 'sortAt': request.time };
+    }
+
+    // ---- Plans ----
+
+    function getPlanDetailFields() {
+      return ['title', 'description', 'category', 'startsAt', 'endsAt', 'placeName', 'lat', 'lng',
+        'capacity', 'visibility'];
+    }
+
+    function hasValidPin(plan) {
+      return (plan.lat == null && plan.lng == null)
+        || (plan.lat is number && math.abs(plan.lat) <= 90
+          && plan.lng is number && math.abs(plan.lng) <= 180);
+    }
+
+    // The limits are those of domain/plans/planForm.ts.
+    function hasValidPlanDetails(plan) {
+      return isLineWithin(plan.title, 80) && plan.title.trim() != ''
+        && isTextWithin(plan.description, 500)
+        && plan.category in ['study', 'sport', 'party', 'event', 'other']
+        && plan.startsAt is timestamp && plan.endsAt is timestamp
+        && plan.endsAt > plan.startsAt
+        && plan.endsAt <= plan.startsAt + duration.value(14, 'd')
+        && isLineWithin(plan.placeName, 80) && plan.placeName.trim() != ''
+        && hasValidPin(plan)
+        && (plan.capacity == null
+          || (plan.capacity is int && plan.capacity >= 1 && plan.capacity <= 2000
+            && plan.capacity >= plan.attendeeIds.size()))
+        && plan.visibility in ['university', 'friends'];
+    }
+
+    function isValidNewPlan(plan) {
+      return hasExactFields(plan, getPlanDetailFields()
+          .concat(['hostId', 'universityId', 'state', 'attendeeIds', 'hidden', 'createdAt']))
+        && plan.state == 'open' && plan.attendeeIds == [] && plan.hidden == false
+        && plan.createdAt == request.time
+        && plan.startsAt > request.time
+        && hasValidPlanDetails(plan);
+    }
+
+    // A running plan keeps its start. Narrowing the audience would shut out people who have joined.
+    function isValidPlanEdit(plan, editedPlan) {
+      return plan.state in ['open', 'full'] && plan.endsAt >= request.time && !plan.hidden
+        && changesOnly(getPlanDetailFields())
+        && (editedPlan.startsAt == plan.startsAt || editedPlan.startsAt > request.time)
+        && editedPlan.endsAt > request.time
+        && (editedPlan.visibility in [plan.visibility, 'university'] || plan.attendeeIds == [])
+        && hasValidPlanDetails(editedPlan);
+    }
+
+    match /plans/{planId} {
+      allow get: if isOwner(resource.data.hostId)
+        || (resource.data.hidden == false
+          && isInAudience(resource.data.hostId, resource.data.universityId, resource.data.visibility));
+
+      // The Going filter. A block or an unfriending takes the attendee out of the host's active plans.
+      allow list: if isOwner(resource.data.hostId)
+        || (isActiveDevice() && request.auth.uid in resource.data.attendeeIds
+          && resource.data.hidden == false && resource.data.state in ['open', 'full']);
+
+      allow create: if isOwner(request.resource.data.hostId)
+        && isMemberOf(request.resource.data.universityId)
+        && !isSuspended()
+        && planId.matches('[A-Za-z0-9_-]{1,64}')
+        && isValidNewPlan(request.resource.data);
+
+      allow update: if isOwner(resource.data.hostId)
+        && !isSuspended()
+        && isValidPlanEdit(resource.data, request.resource.data);
+    }
+
+    // ---- Tokens and ranking. No client writes any of it. ----
+
+    match /tokenEvents/{eventId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /universities/{universityId}/rankings/{period} {
+      allow get: if isMemberOf(universityId);
+
+      match /scores/{userId} {
+        allow read: if isMemberOf(universityId);
+      }
+    }
+
+    // ---- Notifications. pushTokens and planReminders are the server's alone. ----
+
+    match /notifications/{notificationId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    function isNotificationSettings(settings) {
+      return settings.keys().hasOnly(['messages', 'calls', 'comments', 'likes', 'plans', 'friends'])
+        && settings.values().hasOnly([true, false]);
+    }
+
+    match /notificationSettings/{userId} {
+      allow get: if isOwner(userId);
+      allow create, update: if isOwner(userId) && isNotificationSettings(request.resource.data);
+    }
+
     // ---- Assistant ----
 
     match /accounts/{userId}/assistantTurns/{turnId} {

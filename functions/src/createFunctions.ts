@@ -19,7 +19,7 @@ import type { FunctionServices } from "./FunctionServices";
 export function createFunctions(services: FunctionServices) {
   return {
     ...createAuthFunctions(services),
-    ...createChatsFunctions(services),
+    ...createChatsFunctions(),
     ...createGroupsFunctions(services),
     ...createTranslationFunctions(services),
     ...createMediaFunctions(services),

@@ -1,5 +1,5 @@
-import type { FunctionServices } from "../FunctionServices";
+import { openDirectConversation } from "./openDirectConversation";
 
-export function createChatsFunctions(services: FunctionServices) {
-  return {};
+export function createChatsFunctions() {
+  return { openDirectConversation };
 }
