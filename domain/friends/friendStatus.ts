@@ -12,3 +12,5 @@ export function getFriendStatus(friendship: Friendship | undefined, userId: stri
 export function getOtherUserId({ userA, userB }: Friendship, userId: string): string {
   return userA === userId ? userB : userA;
 }
+
+export const MAX_FRIEND_COUNT = 2000;

@@ -1,5 +1,16 @@
 import type { FunctionServices } from "../FunctionServices";
+import { syncBlock } from "./blocks";
+import { acceptFriendship, countFriends, removeFriendship, requestFriendship } from "./friendships";
+import { indexUser, searchUsers } from "./searchUsers";
 
 export function createFriendsFunctions(services: FunctionServices) {
-  return {};
+  return {
+    searchUsers,
+    indexUser,
+    requestFriendship,
+    acceptFriendship,
+    removeFriendship,
+    countFriends,
+    syncBlock,
+  };
 }
