@@ -64,7 +64,8 @@ export async function openSession(services: SessionServices, identity: Identity)
       isClosed = true;
       await Promise.allSettled(closeCleanups.map(async (cleanup) => cleanup()));
       await cache.close();
-      if (isSignOut) await Promise.allSettled(signOutCleanups.map(async (cleanup) => cleanup()));
+      if (!isSignOut) return;
+      await Promise.allSettled(signOutCleanups.map(async (cleanup) => cleanup()));
       // The next session starts as online and learns the real state from `connectivity`.
       if (!network.getState().isOnline) await enableNetwork(firestore);
     },
