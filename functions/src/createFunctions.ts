@@ -20,7 +20,7 @@ export function createFunctions(services: FunctionServices) {
   return {
     ...createAuthFunctions(services),
     ...createChatsFunctions(),
-    ...createGroupsFunctions(services),
+    ...createGroupsFunctions(),
     ...createTranslationFunctions(services),
     ...createMediaFunctions(services),
     ...createFeedFunctions(services),

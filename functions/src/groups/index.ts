@@ -1,5 +1,14 @@
-import type { FunctionServices } from "../FunctionServices";
+import { createGroup } from "./createGroup";
+import { leaveGroup } from "./leaveGroup";
+import { addGroupMembers, promoteGroupMember, removeGroupMember, renameGroup } from "./manageGroup";
 
-export function createGroupsFunctions(services: FunctionServices) {
-  return {};
+export function createGroupsFunctions() {
+  return {
+    createGroup,
+    addGroupMembers,
+    removeGroupMember,
+    promoteGroupMember,
+    renameGroup,
+    leaveGroup,
+  };
 }
