@@ -18,6 +18,8 @@ export interface RemoteValue<Value> {
   retain(): () => void;
   /** Listens again: after a failure, or to have the rules checked again. */
   reload(): void;
+  /** Like `reload`, and first erases the value from memory and from the cache. */
+  invalidate(): void;
 }
 
 type Listen<Value> = (observer: {
@@ -33,6 +35,7 @@ export function createRemoteValue<Value>(
 ): RemoteValue<Value> {
   const store = createStore<RemoteState<Value>>(() => ({ value: undefined, failureReason: null }));
   let retainCount = 0;
+  let isCacheValid = true;
   let unsubscribe: (() => void) | undefined;
 
   function handleValue(value: Value): void {
@@ -56,7 +59,8 @@ export function createRemoteValue<Value>(
   }
 
   void session.cache.read(cacheKey, schema).then((value) => {
-    if (store.getState().value === undefined && value !== undefined) store.setState({ value });
+    const isAwaited = isCacheValid && store.getState().value === undefined;
+    if (isAwaited && value !== undefined) store.setState({ value });
   });
   session.onClose(stopListening);
 
@@ -71,6 +75,12 @@ export function createRemoteValue<Value>(
       };
     },
     reload() {
+      if (retainCount > 0) startListening();
+    },
+    invalidate() {
+      isCacheValid = false;
+      store.setState({ value: undefined });
+      void session.cache.remove(cacheKey);
       if (retainCount > 0) startListening();
     },
   };
