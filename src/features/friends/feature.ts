@@ -1,4 +1,9 @@
 import type { Feature } from "@/navigation/routes";
+import { getFriendIdStore } from "@/services/relationships/friendships";
+import { BlockedUsersScreen } from "./BlockedUsersScreen";
+import { watchBlocks } from "./blocking";
+import { FriendsScreen } from "./FriendsScreen";
+import { PeopleSearchScreen } from "./PeopleSearchScreen";
 
 export type FriendRoutes = {
   PeopleSearch: undefined;
@@ -6,4 +11,14 @@ export type FriendRoutes = {
   BlockedUsers: undefined;
 };
 
-export const friendsFeature: Feature<keyof FriendRoutes> = { screens: {} };
+export const friendsFeature: Feature<keyof FriendRoutes> = {
+  screens: {
+    PeopleSearch: { component: PeopleSearchScreen },
+    Friends: { component: FriendsScreen, path: "friends" },
+    BlockedUsers: { component: BlockedUsersScreen },
+  },
+  start(session) {
+    getFriendIdStore(session);
+    watchBlocks(session);
+  },
+};
