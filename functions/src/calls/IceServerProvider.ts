@@ -1,3 +1,6 @@
+import type { IceServer } from "@domain/calls/callables";
+
 export interface IceServerProvider {
-  createIceServers(userId: string, now: number): { urls: string[] }[];
+  /** Servers with credentials that belong to `userId` and expire. */
+  createIceServers(userId: string, now: number): IceServer[];
 }
