@@ -1,4 +1,4 @@
-import { httpsCallable } from "firebase/functions";
+import { httpsCallable, type HttpsCallableOptions } from "firebase/functions";
 import { z } from "zod";
 import type { CallableContract } from "@domain/callable";
 import type { FirebaseClients } from "./clients";
@@ -8,7 +8,8 @@ export async function callFunction<Contract extends CallableContract>(
   firebase: FirebaseClients,
   contract: Contract,
   input: z.input<Contract["input"]>,
+  options?: HttpsCallableOptions,
 ): Promise<z.output<Contract["output"]>> {
-  const result = await httpsCallable(firebase.functions, contract.name)(input);
+  const result = await httpsCallable(firebase.functions, contract.name, options)(input);
   return z.parse<Contract["output"]>(contract.output, result.data);
 }
