@@ -84,11 +84,21 @@ service cloud.firestore {
 
     // ---- Media ----
 
+    // A reference to the requester's own upload (domain/media/mediaReference.ts). A post holds ten,
+    // and a request may evaluate only 1,000 expressions, so one pattern checks every value's form.
     function isMediaReference(value) {
-      return value is map;
+      return value.size() == 9
+        && value.partCount is int && value.width is int && value.height is int
+        && !(value.durationSec is string)
+        && [value.key, value.kind, value.decryptionKey, value.mimeType, value.partCount,
+            value.width, value.height, value.durationSec, value.placeholder].join(' ')
+          .matches(request.auth.uid + '/[A-Za-z0-9-]{20} (photo|video|voice) [A-Za-z0-9+/]{43}= (image/jpeg|video/mp4|audio/(mp4|mpeg|wav|webm)) ([1-9]|[12][0-9]|3[0-2]) [0-9]{1,4} [0-9]{1,4} (null|[0-9]{1,3}([.][0-9]+)?) (null|L[!-~]{27})');
     }
 
     // ---- Accounts ----
+
+    // No rule matches emailAddresses, handles, signInCodes, rateLimits, retainedSuspensions,
+    // accountDeletions or an account's pendingDevices: only the server reads and writes them.
 
     match /universities/{universityId} {
       allow get: if isMemberOf(universityId);
@@ -102,9 +112,33 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.userId);
     }
 
+    function hasValidSettings(user) {
+      return user.profileVisibility in ['university', 'friends', 'private']
+        && user.messagePolicy in ['everyone', 'friends']
+        && user.defaultAudience in ['university', 'friends']
+        && user.language in ['en', 'es', 'fr'];
+    }
+
+    function hasValidNameAndAvatar(user) {
+      return isLineWithin(user.displayName, 50)
+        && user.displayName.trim().size() > 0
+        && (user.avatar == null || (isMediaReference(user.avatar) && user.avatar.kind == 'photo'));
+    }
+
+    // A suspended user keeps control of their settings, and cannot change what others see.
+    function isAllowedUserUpdate(user) {
+      let settings = ['profileVisibility', 'messagePolicy', 'defaultAudience', 'language'];
+      return hasValidSettings(user)
+        && (changesOnly(settings)
+          || (changesOnly(settings.concat(['displayName', 'avatar']))
+            && !isSuspended()
+            && hasValidNameAndAvatar(user)));
+    }
+
     match /users/{userId} {
       allow get: if isOwner(userId)
         || isInAudience(userId, resource.data.universityId, 'university');
+      allow update: if isOwner(userId) && isAllowedUserUpdate(request.resource.data);
     }
 
     // ---- Profiles, friendships and blocks ----
@@ -496,6 +530,40 @@ service cloud.firestore {
       }
     }
 
+    // ---- Calls. Only callables change a call, and latestCalls is the server's alone. ----
+
+    // deviceIds maps each participant to the one device on which they take part.
+    function isSignalOf(signal, call) {
+      return hasExactFields(signal,
+          ['senderId', 'recipientId', 'linkId', 'sequence', 'ciphertext', 'wrappedKey', 'expiresAt'])
+        && signal.senderId == request.auth.uid
+        && call.deviceIds[request.auth.uid] == request.auth.token.deviceId
+        && signal.recipientId in call.deviceIds
+        && isId(signal.linkId)
+        && signal.sequence is int
+        && signal.ciphertext is string
+        && signal.ciphertext.size() <= 65536
+        && signal.wrappedKey is string
+        && signal.wrappedKey.size() == 64
+        && signal.expiresAt is timestamp
+        && signal.expiresAt <= request.time + duration.value(2, 'd');
+    }
+
+    match /calls/{callId} {
+      allow read: if isActiveDevice() && request.auth.uid in resource.data.memberIds;
+      // Implied by the line above, but a query on ringingIds cannot prove that.
+      allow list: if isActiveDevice() && request.auth.uid in resource.data.ringingIds;
+
+      match /signals/{signalId} {
+        allow read: if isOwner(resource.data.recipientId);
+        allow create: if isActiveDevice()
+          && !isSuspended()
+          && isSignalOf(request.resource.data,
+            get(/databases/$(database)/documents/calls/$(callId)).data)
+          && !isBlockedEitherWay(request.resource.data.recipientId);
+      }
+    }
+
     // ---- Notifications. pushTokens and planReminders are the server's alone. ----
 
     match /notifications/{notificationId} {
@@ -520,6 +588,71 @@ service cloud.firestore {
 
     match /assistantQuotas/{userId} {
       allow get: if isOwner(userId);
+    }
+
+    // ---- Reports and moderation ----
+
+    function isReportablePost(post) {
+      return canReadPost(post) && post.authorId != request.auth.uid;
+    }
+
+    function isReportablePlan(plan) {
+      return isInAudience(plan.hostId, plan.universityId, plan.visibility)
+        && plan.hostId != request.auth.uid;
+    }
+
+    function isReportableMessage(message) {
+      return request.auth.uid in message.recipientIds
+        && message.senderId != request.auth.uid
+        && !(message.kind in ['system', 'deleted']);
+    }
+
+    // A block does not stop a report of a user, comment or message, so it protects no harasser.
+    function isReportableTarget(type, parentId, id) {
+      return (type == 'user' && parentId == ''
+          && id != request.auth.uid && isMemberOf(getUser(id).universityId))
+        || (type == 'post' && parentId == '' && isReportablePost(getPost(id)))
+        || (type == 'plan' && parentId == ''
+          && isReportablePlan(get(/databases/$(database)/documents/plans/$(id)).data))
+        || (type == 'comment' && isId(parentId) && canReadPost(getPost(parentId))
+          && get(/databases/$(database)/documents/posts/$(parentId)/comments/$(id)).data.authorId
+            != request.auth.uid)
+        || (type == 'message' && isId(parentId) && isReportableMessage(
+          get(/databases/$(database)/documents/conversations/$(parentId)/messages/$(id)).data));
+    }
+
+    function isNewReport(reportId, report) {
+      return hasExactFields(report, ['reporterId', 'universityId', 'targetType', 'targetId',
+          'parentId', 'reason', 'note', 'contentKey', 'state', 'createdAt'])
+        && isOwner(report.reporterId)
+        && isMemberOf(report.universityId)
+        && isId(report.targetId)
+        && reportId == [report.reporterId, report.targetType, report.parentId, report.targetId].join(':')
+        && report.reason in ['spam', 'harassment', 'nudity', 'other']
+        && isTextWithin(report.note, 500)
+        && (report.targetType == 'message'
+          ? report.contentKey is string && report.contentKey.size() == 44
+          : report.contentKey == null)
+        && report.state == 'open'
+        && report.createdAt == request.time
+        && isReportableTarget(report.targetType, report.parentId, report.targetId);
+    }
+
+    // The id names the reporter and the target. A resolved report can be replaced; an open one cannot.
+    match /reports/{reportId} {
+      allow get: if isOwner(reportId.split(':')[0]);
+      allow create: if isNewReport(reportId, request.resource.data);
+      allow update: if resource.data.state != 'open' && isNewReport(reportId, request.resource.data);
+    }
+
+    // A reported moderator must not learn who reported them.
+    match /reportEvidence/{reportId} {
+      allow read: if isModeratorOf(resource.data.universityId)
+        && resource.data.authorId != request.auth.uid;
+    }
+
+    match /moderationActions/{actionId} {
+      allow read: if isModeratorOf(resource.data.universityId);
     }
   }
 }

@@ -3,6 +3,7 @@ import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
 import { terminate } from "firebase/firestore";
 import type { SessionServices } from "@/services/AppServices";
+import { createHttpMediaStore } from "@/services/media/httpMediaStore";
 import type { Identity } from "@/services/session/identity";
 import { openSession, type Session } from "@/services/session/session";
 import { createEncryptedStorage } from "@/services/storage/encryptedStorage";
@@ -12,13 +13,19 @@ import { nodeCipher } from "../../test/fakes/nodeCipher";
 import { storeTestLogin } from "../accounts/testLogin";
 import { getBackendAddress } from "../backend/environment";
 import { createEmulatorClients } from "../emulatorClients";
-import { createNodeMediaServices } from "../media/nodeMediaServices";
+import { getMediaUrl } from "../media/mediaUrl";
+import {
+  createMemoryDirectories,
+  createNodeMediaServices,
+  type MediaDirectories,
+} from "../media/nodeMediaServices";
 import type { BackendAddress } from "../ports";
 
 /** What a phone keeps across a restart of the app. */
 export interface DeviceDisk {
   plainStorage: MemoryStorage;
   secureStore: MemoryStorage;
+  mediaDirectories: MediaDirectories;
 }
 
 export interface HeadlessServices extends SessionServices {
@@ -27,12 +34,16 @@ export interface HeadlessServices extends SessionServices {
 }
 
 export function createDeviceDisk(): DeviceDisk {
-  return { plainStorage: createMemoryStorage(), secureStore: createMemoryStorage() };
+  return {
+    plainStorage: createMemoryStorage(),
+    secureStore: createMemoryStorage(),
+    mediaDirectories: createMemoryDirectories(),
+  };
 }
 
 /** The services of one run of the app in Node, for the seed, benchmarks and tests. */
 export function createHeadlessServices(
-  { plainStorage, secureStore }: DeviceDisk = createDeviceDisk(),
+  { plainStorage, secureStore, mediaDirectories }: DeviceDisk = createDeviceDisk(),
   address: BackendAddress = getBackendAddress(),
 ): HeadlessServices {
   const firebase = createEmulatorClients(address, inMemoryPersistence, randomUUID());
@@ -42,7 +53,10 @@ export function createHeadlessServices(
     storage: createEncryptedStorage(plainStorage, secureStore, nodeCipher),
     cipher: nodeCipher,
     connectivity: createFakeConnectivity(),
-    media: createNodeMediaServices(address, firebase),
+    media: createNodeMediaServices(
+      createHttpMediaStore(firebase, getMediaUrl(address)),
+      mediaDirectories,
+    ),
     async dispose() {
       await terminate(firebase.firestore);
       await deleteApp(firebase.app);
