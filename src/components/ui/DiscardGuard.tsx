@@ -3,8 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "./ConfirmDialog";
 
+interface DiscardGuardProps {
+  hasUnsavedInput: boolean;
+  /** Says what will be lost, when that is not typed text. */
+  message?: string;
+}
+
 /** Asks before a back gesture or button leaves a screen that has unsaved input. */
-export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
+export function DiscardGuard({ hasUnsavedInput, message }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -14,7 +20,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) 
     <ConfirmDialog
       isOpen={blockedAction !== null}
       title={t("discard.title")}
-      message={t("discard.message")}
+      message={message ?? t("discard.message")}
       confirmLabel={t("discard.confirm")}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
