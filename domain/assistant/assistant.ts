@@ -30,13 +30,13 @@ export function countRemainingQuestions(quota: AssistantQuota | null, dayKey: st
 }
 
 /** Streams the answer as string chunks. Repeating an `exchangeId` replaces that exchange. */
-export const askAssistant = defineCallable({
+export const askAssistantCallable = defineCallable({
   name: "askAssistant",
   input: z.object({ exchangeId: z.string().regex(/^[\w-]{1,64}$/), question: questionSchema }),
   output: z.object({ answer: z.string() }),
 });
 
-export const clearAssistantHistory = defineCallable({
+export const clearAssistantHistoryCallable = defineCallable({
   name: "clearAssistantHistory",
   input: z.object({}),
   output: z.null(),

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { MAX_QUESTION_LENGTH, questionSchema } from "@domain/assistant/assistant";
+import { IconButton } from "@/components/ui/IconButton";
+import { InputBar } from "@/components/ui/InputBar";
+import { playImpactHaptic } from "@/services/haptics";
+
+interface QuestionBarProps {
+  isDisabled: boolean;
+  isStreaming: boolean;
+  onAsk(question: string): void;
+  onStop(): void;
+}
+
+export function QuestionBar({ isDisabled, isStreaming, onAsk, onStop }: QuestionBarProps) {
+  const { t } = useTranslation(["assistant", "common"]);
+  const [draft, setDraft] = useState("");
+  const isTooLong = draft.trim() !== "" && !questionSchema.safeParse(draft).success;
+
+  function sendDraft() {
+    playImpactHaptic();
+    onAsk(draft.trim());
+    setDraft("");
+  }
+
+  return (
+    <InputBar
+      label={t("questionLabel")}
+      value={draft}
+      onChangeText={setDraft}
+      onSend={sendDraft}
+      isDisabled={isDisabled}
+      sendVariant="blue"
+      error={
+        isTooLong ? t("common:validation.tooLong", { maxLength: MAX_QUESTION_LENGTH }) : undefined
+      }
+      trailing={
+        isStreaming ? (
+          <IconButton icon="stop" variant="inverse" label={t("stop")} onPress={onStop} />
+        ) : undefined
+      }
+    />
+  );
+}
