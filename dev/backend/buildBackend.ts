@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 import type { BuildOptions } from "esbuild";
 import functionsPackage from "../../functions/package.json";
@@ -10,7 +10,10 @@ export function getBackendDirectory(portOffset: number): string {
 }
 
 /** Bundles a Functions entry point and copies the rules. The emulators reload both on a change. */
-export function getBuildOptions(portOffset: number, functionsEntry: string): BuildOptions {
+export function getBuildOptions(
+  portOffset: number,
+  functionsEntry = "dev/functions/index.ts",
+): BuildOptions {
   return {
     entryPoints: [
       { in: functionsEntry, out: "functions/lib/index" },
@@ -28,6 +31,7 @@ export function getBuildOptions(portOffset: number, functionsEntry: string): Bui
   };
 }
 
+/** Replaces the backend's directory with an empty project. */
 export function writeFirebaseProject(portOffset: number, host: string): void {
   const directory = getBackendDirectory(portOffset);
   const ports = getPorts(portOffset);
@@ -45,6 +49,7 @@ export function writeFirebaseProject(portOffset: number, host: string): void {
       ui: { enabled: false },
     },
   };
+  rmSync(directory, { recursive: true, force: true });
   mkdirSync(join(directory, "functions"), { recursive: true });
   writeFileSync(join(directory, "firebase.json"), JSON.stringify(config));
   writeFileSync(join(directory, "functions/package.json"), JSON.stringify(functionsPackage));

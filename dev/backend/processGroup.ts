@@ -7,6 +7,7 @@ import { SetupError } from "./prerequisites";
 
 const START_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 250;
+const INTERRUPTED_EXIT_CODE = 130;
 
 interface ProcessOptions {
   command: string;
@@ -27,6 +28,7 @@ export interface ProcessGroup {
   /** Runs a command with this script's output, and resolves to its exit code. */
   runCommand(options: ProcessOptions): Promise<number>;
   onStop(cleanup: () => unknown): void;
+  stop(): Promise<unknown>;
 }
 
 function isRunning(child: ChildProcess): boolean {
@@ -52,19 +54,14 @@ async function waitUntilReady(
   }
 }
 
-/** Runs a script's `main`, then stops everything that it started, also on Ctrl-C or an error. */
-export function runScript(main: (group: ProcessGroup) => Promise<number>): void {
+/** `onServerExit` is called when a server that had started exits before the group is stopped. */
+export function createProcessGroup(onServerExit: (error: SetupError) => void): ProcessGroup {
   const cleanups: (() => unknown)[] = [];
-  let stopping: Promise<never> | undefined;
-
-  function stopAndExit(exitCode: number): Promise<never> {
-    stopping ??= Promise.allSettled(cleanups.map(async (cleanup) => cleanup())).then(() =>
-      process.exit(exitCode),
-    );
-    return stopping;
-  }
+  let stopping: Promise<unknown> | undefined;
 
   function startProcess({ command, args, env, cwd }: ProcessOptions, output: number | "inherit") {
+    if (stopping)
+      throw new SetupError(`${command} was not started, because the script is stopping.`);
     const child = spawn(command, args, {
       cwd,
       env: { ...process.env, ...env },
@@ -74,28 +71,41 @@ export function runScript(main: (group: ProcessGroup) => Promise<number>): void 
     return child;
   }
 
-  const group: ProcessGroup = {
+  return {
     onStop: (cleanup) => void cleanups.push(cleanup),
+    stop: () => (stopping ??= Promise.allSettled(cleanups.map(async (cleanup) => cleanup()))),
     async runCommand(options) {
       const [exitCode] = await once(startProcess(options, "inherit"), "exit");
       return exitCode ?? 1;
     },
     async startServer(options) {
-      mkdirSync(dirname(options.logPath), { recursive: true });
-      const child = startProcess(options, openSync(options.logPath, "w"));
+      const { command, logPath } = options;
+      mkdirSync(dirname(logPath), { recursive: true });
+      const child = startProcess(options, openSync(logPath, "w"));
       await waitUntilReady(child, options);
       child.once("exit", () => {
         if (!stopping)
-          console.error(`${options.command} stopped. Its output is in ${options.logPath}.`);
-        void stopAndExit(1);
+          onServerExit(new SetupError(`${command} stopped. Its output is in ${logPath}.`));
       });
     },
   };
+}
 
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
-    process.on(signal, () => void stopAndExit(130));
-  main(group).then(stopAndExit, (error: unknown) => {
-    if (!stopping) console.error(error instanceof SetupError ? error.message : error);
-    return stopAndExit(1);
-  });
+/** Runs a script's `main`, then stops everything that it started, also on Ctrl-C or an error. */
+export function runScript(main: (group: ProcessGroup) => Promise<number>): void {
+  const group = createProcessGroup((error) => void exitScript(1, error));
+  let isExiting = false;
+
+  async function exitScript(exitCode: number, error?: unknown): Promise<void> {
+    if (isExiting) return;
+    isExiting = true;
+    if (error) console.error(error instanceof SetupError ? error.message : error);
+    await group.stop();
+    process.exit(exitCode);
+  }
+
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signal, () => void exitScript(INTERRUPTED_EXIT_CODE));
+  }
+  main(group).then(exitScript, (error: unknown) => exitScript(1, error));
 }

@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from "../ports";
@@ -7,26 +7,43 @@ import { createBackendEnvironment } from "./environment";
 import { assertPortsFree, findProgram, SetupError } from "./prerequisites";
 import type { ProcessGroup } from "./processGroup";
 
-export const DEV_FUNCTIONS_ENTRY = "dev/functions/index.ts";
 const ISOLATED_PORT_OFFSET = 10_000;
 
-interface BackendOptions {
-  portOffset: number;
-  /** The address that the servers which a phone needs bind to. */
-  host?: string;
-  functionsEntry?: string;
-  env?: Record<string, string>;
+/** Starts `emulatorNames` on the project that `writeFirebaseProject` and the build have written. */
+export async function startEmulators(
+  group: ProcessGroup,
+  portOffset: number,
+  emulatorNames: string[],
+  env: Record<string, string>,
+): Promise<void> {
+  const directory = getBackendDirectory(portOffset);
+  const logPath = join(directory, "emulators.log");
+  await group.startServer({
+    command: "firebase",
+    args: [
+      "emulators:start",
+      `--only=${emulatorNames}`,
+      `--project=${PROJECT_ID}`,
+      // One process then serves every Function. The default is one for each, with a cold start.
+      `--inspect-functions=${getPorts(portOffset).inspector}`,
+    ],
+    cwd: directory,
+    env: { ...env, TMPDIR: directory, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
+    logPath,
+    readyPattern: /All emulators ready/,
+  });
+  if (readFileSync(logPath, "utf8").includes("Failed to load function")) {
+    throw new SetupError(`The Functions did not load. The cause is in ${logPath}.`);
+  }
 }
 
-/** Starts the Auth, Firestore and Functions emulators, maildev and the stand-in server, all empty. */
+/**
+ * Starts the Auth, Firestore and Functions emulators, maildev and the stand-in server, all empty.
+ * The servers that a phone needs bind to `host`; the others always bind to loopback.
+ */
 export async function startBackend(
   group: ProcessGroup,
-  {
-    portOffset,
-    host = LOOPBACK_HOST,
-    functionsEntry = DEV_FUNCTIONS_ENTRY,
-    env: extraEnv,
-  }: BackendOptions,
+  { portOffset, host = LOOPBACK_HOST }: { portOffset: number; host?: string },
 ): Promise<void> {
   findProgram(["java"], "Install Java 17 or later for the Firestore emulator.");
   findProgram(["firebase"], "Install the Firebase CLI: npm install --global firebase-tools@14");
@@ -34,27 +51,12 @@ export async function startBackend(
   await assertPortsFree(host, ports);
 
   const directory = getBackendDirectory(portOffset);
-  const env = { ...createBackendEnvironment(portOffset), ...extraEnv };
-  const emulatorLogPath = join(directory, "emulators.log");
-  rmSync(directory, { recursive: true, force: true });
+  const env = createBackendEnvironment(portOffset);
   writeFirebaseProject(portOffset, host);
-  await build(getBuildOptions(portOffset, functionsEntry));
+  await build(getBuildOptions(portOffset));
 
   await Promise.all([
-    group.startServer({
-      command: "firebase",
-      args: [
-        "emulators:start",
-        "--only=auth,firestore,functions",
-        `--project=${PROJECT_ID}`,
-        // One process then serves every Function. The default is one process for each, with a cold start.
-        `--inspect-functions=${ports.inspector}`,
-      ],
-      cwd: directory,
-      env: { ...env, TMPDIR: directory, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
-      logPath: emulatorLogPath,
-      readyPattern: /All emulators ready/,
-    }),
+    startEmulators(group, portOffset, ["auth", "firestore", "functions"], env),
     group.startServer({
       command: "maildev",
       args: [
@@ -75,9 +77,6 @@ export async function startBackend(
       readyPattern: /listening/,
     }),
   ]);
-  if (readFileSync(emulatorLogPath, "utf8").includes("Failed to load function")) {
-    throw new SetupError(`The Functions did not load. The cause is in ${emulatorLogPath}.`);
-  }
 }
 
 /** Starts a backend on ports of its own, unless `PORT_OFFSET` names one that is already running. */

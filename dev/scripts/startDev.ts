@@ -5,7 +5,7 @@ import { getBackendDirectory, getBuildOptions } from "../backend/buildBackend";
 import { createBackendEnvironment } from "../backend/environment";
 import { assertPortsFree, SetupError } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
-import { DEV_FUNCTIONS_ENTRY, seedBackend, startBackend } from "../backend/startBackend";
+import { seedBackend, startBackend } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
 import { BASE_PORTS, LOOPBACK_HOST } from "../ports";
 
@@ -66,7 +66,7 @@ runScript(async (group) => {
   ]);
 
   const builder = await context({
-    ...getBuildOptions(PORT_OFFSET, DEV_FUNCTIONS_ENTRY),
+    ...getBuildOptions(PORT_OFFSET),
     logLevel: "warning",
   });
   group.onStop(() => builder.dispose());
