@@ -24,10 +24,8 @@ export const evidenceSchema = reportTargetSchema.extend({
   reason: reportReasonSchema,
   note: z.string(),
   preview: previewSchema,
-  /** The media store's keys of `preview.media`. */
+  /** The keys of `preview.media`. `removeMedia` keeps them in the store while this document exists. */
   mediaKeys: z.array(z.string()),
-  /** The `mediaKeys` whose content has since been deleted. They leave the store with the report. */
-  deletedMediaKeys: z.array(z.string()),
   /** This report hid the post, so dismissing it restores the post. */
   didHidePost: z.boolean(),
   createdAt: timestampSchema,

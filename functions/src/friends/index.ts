@@ -1,6 +1,7 @@
 import type { FunctionServices } from "../FunctionServices";
 import { syncBlock } from "./blocks";
 import { acceptFriendship, countFriends, removeFriendship, requestFriendship } from "./friendships";
+import { createPictureCleanup } from "./replacedPictures";
 import { indexUser, searchUsers } from "./searchUsers";
 
 export function createFriendsFunctions(services: FunctionServices) {
@@ -12,5 +13,7 @@ export function createFriendsFunctions(services: FunctionServices) {
     removeFriendship,
     countFriends,
     syncBlock,
+    removeReplacedAvatar: createPictureCleanup(services, "users", "avatar"),
+    removeReplacedCover: createPictureCleanup(services, "profiles", "cover"),
   };
 }

@@ -6,10 +6,10 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBlockedUserIds, useFriendIds } from "@/hooks/useRelationships";
 import { spacing } from "@/styles/metrics";
 import { EmptyState } from "../ui/EmptyState";
-import { Icon } from "../ui/Icon";
 import { FailureNotice, OfflineNotice } from "../ui/Notice";
 import { useBottomInset } from "../ui/Screen";
 import { SearchField } from "../ui/SearchField";
+import { SelectionMark } from "../ui/SelectionMark";
 import { RowsSkeleton } from "../ui/Skeleton";
 import { Text } from "../ui/Text";
 import { usePeopleSearch } from "./usePeopleSearch";
@@ -89,11 +89,6 @@ export function ListCaption({ text }: { text: string }) {
       {text}
     </Text>
   );
-}
-
-function SelectionMark({ isSelected }: { isSelected?: boolean }) {
-  if (isSelected) return <Icon name="selected" size="large" tone="link" />;
-  return <Icon name="unselected" size="large" tone="onSurfaceCaption" />;
 }
 
 type SearchPlaceholderProps = { text: string } & ReturnType<typeof usePeopleSearch>;

@@ -2,7 +2,7 @@ import { deleteDoc, doc, serverTimestamp, setDoc } from "firebase/firestore";
 import type { User } from "@domain/accounts/user";
 import { getBlockId } from "@domain/friends/relationship";
 import { getBlockedUserIdStore, getRemoteHiddenUsers } from "@/services/relationships/blocks";
-import { assertOnline } from "@/services/session/assertOnline";
+import { requireNetwork } from "@/services/session/requireNetwork";
 import type { Session } from "@/services/session/session";
 import { getRemoteProfile, getRemoteUser } from "@/services/session/sharedDocuments";
 
@@ -20,7 +20,7 @@ export async function blockUser(
   session: Session,
   user: Pick<User, "id" | "displayName" | "handle">,
 ): Promise<void> {
-  assertOnline(session);
+  requireNetwork(session);
   await setDoc(getBlockReference(session, user.id), {
     blockerId: session.userId,
     blockedId: user.id,
@@ -32,7 +32,7 @@ export async function blockUser(
 }
 
 export async function unblockUser(session: Session, userId: string): Promise<void> {
-  assertOnline(session);
+  requireNetwork(session);
   await deleteDoc(getBlockReference(session, userId));
   invalidateUser(session, userId);
 }
