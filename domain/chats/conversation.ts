@@ -40,6 +40,15 @@ export function listPublicKeys(deviceKeys: DeviceKeys, userId: string): string[]
     .map((device) => device.publicKey);
 }
 
+/** Leaves out any device whose owner the screens do not show as a member, so none can read unseen. */
+export function selectMemberDevices(conversation: Conversation, userId: string): DeviceKeys {
+  const partnerId = getPartnerId(conversation, userId);
+  const memberIds = new Set(partnerId ? [userId, partnerId] : conversation.memberIds);
+  return Object.fromEntries(
+    Object.entries(conversation.deviceKeys).filter(([, device]) => memberIds.has(device.userId)),
+  );
+}
+
 /** `accounts/{userId}/chatSettings/{conversationId}`: written and read by the account's owner. */
 export const chatSettingsSchema = z.object({
   id: idSchema,
