@@ -26,6 +26,8 @@ export const evidenceSchema = reportTargetSchema.extend({
   preview: previewSchema,
   /** The keys of `preview.media`. `removeMedia` keeps them in the store while this document exists. */
   mediaKeys: z.array(z.string()),
+  /** The `mediaKeys` whose removal was put off. They leave the store when the report is resolved. */
+  deletedMediaKeys: z.array(z.string()),
   /** This report hid the post, so dismissing it restores the post. */
   didHidePost: z.boolean(),
   createdAt: timestampSchema,

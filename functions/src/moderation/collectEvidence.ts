@@ -60,6 +60,7 @@ export function collectEvidence(reportId: string): Promise<void> {
       note,
       preview,
       mediaKeys: preview.media.map(({ key }) => key),
+      deletedMediaKeys: [],
       didHidePost,
       createdAt: Timestamp.fromMillis(report.createdAt),
     });
