@@ -11,7 +11,7 @@ export const joinPlanCallable = defineCallable({
   output: z.null(),
 });
 
-/** Refuses with `hostCannotLeave` or `planClosed`. */
+/** Also leaves the chat of a past or cancelled plan. Refuses with `hostCannotLeave`. */
 export const leavePlanCallable = defineCallable({
   name: "leavePlan",
   input: planInputSchema,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_MEMBER_COUNT } from "../chats/conversation";
 import { audienceSchema, idSchema, timestampSchema, type Coordinates } from "../schemas";
 
 /** The capacity of a plan that sets none, and the largest that a plan can set. */
@@ -65,4 +66,16 @@ export function getPlanPin({ lat, lng }: Pick<Plan, "lat" | "lng">): Coordinates
 /** The prefix keeps a plan id, which the client chooses, from naming another conversation. */
 export function getPlanConversationId(planId: string): string {
   return `plan-${planId}`;
+}
+
+/** The host and the earliest attendees who fit. The others move in as these leave. */
+export function listChatMemberIds(plan: Pick<Plan, "hostId" | "attendeeIds">): string[] {
+  return [plan.hostId, ...plan.attendeeIds].slice(0, MAX_MEMBER_COUNT);
+}
+
+export type Participation = "host" | "attendee" | "none";
+
+export function getParticipation(plan: Plan, userId: string): Participation {
+  if (plan.hostId === userId) return "host";
+  return plan.attendeeIds.includes(userId) ? "attendee" : "none";
 }
