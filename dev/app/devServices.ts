@@ -38,7 +38,7 @@ export function createDevServices(): AppServices {
     cipher: expoCipher,
     connectivity: isBrowser ? browserConnectivity : netInfoConnectivity,
     media: createDevMediaServices(address, firebase),
-    push: createLocalPush(address),
+    push: createLocalPush(address, "granted"),
     callTransport: createFakeCallTransport(),
     DateTimePicker: DevDateTimePicker,
     WelcomeFooter: TestLogins,

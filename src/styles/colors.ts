@@ -27,6 +27,8 @@ const fixedColors = {
   /** The dark end of a gradient under text on media. */
   scrim: "rgba(0, 0, 0, 0.72)",
   backdrop: "rgba(0, 0, 0, 0.5)",
+  /** The rings around the picture on the call screen. */
+  callRing: "rgba(179, 160, 255, 0.1)",
   capsule: "rgba(33, 31, 29, 0.94)",
   capsuleOutline: "rgba(255, 255, 255, 0.1)",
   onCapsule: "#C4BFB4",

@@ -14,6 +14,7 @@ const AVATAR_SIZES = {
   medium: { diameter: 52, initialVariant: "subtitle" },
   large: { diameter: 60, initialVariant: "subtitle" },
   huge: { diameter: 96, initialVariant: "wordmark" },
+  hero: { diameter: 144, initialVariant: "wordmark" },
 } as const;
 
 interface UserAvatarProps {
