@@ -495,6 +495,10 @@ service cloud.firestore {
         && hasValidPlanDetails(editedPlan);
     }
 
+    match /planEntries/{entryId} {
+      allow list: if isEntryForRequester();
+    }
+
     match /plans/{planId} {
       allow get: if isOwner(resource.data.hostId)
         || (resource.data.hidden == false
@@ -509,6 +513,8 @@ service cloud.firestore {
         && isMemberOf(request.resource.data.universityId)
         && !isSuspended()
         && planId.matches('[A-Za-z0-9_-]{1,64}')
+        // The chat of a deleted plan outlives it, and must not pass to a new host.
+        && !exists(/databases/$(database)/documents/conversations/$('plan-' + planId))
         && isValidNewPlan(request.resource.data);
 
       allow update: if isOwner(resource.data.hostId)

@@ -1,8 +1,13 @@
 import { FieldValue, Timestamp } from "firebase-admin/firestore";
-import { DEFAULT_PROFILE_FIELDS, DEFAULT_USER_FIELDS } from "@domain/accounts/newUser";
+import {
+  DEFAULT_ACCOUNT_FIELDS,
+  DEFAULT_PROFILE_FIELDS,
+  DEFAULT_USER_FIELDS,
+} from "@domain/accounts/newUser";
 import type { Profile, User } from "@domain/accounts/user";
 import type { Identity } from "@/services/session/identity";
-import { auth, firestore } from "../../functions/src/core/firebase";
+import { getEmailAddressReference } from "../../functions/src/auth/emailAddresses";
+import { firestore } from "../../functions/src/core/firebase";
 
 export interface UserFields {
   user: Pick<User, "handle" | "displayName"> & Partial<Omit<User, "id">>;
@@ -19,20 +24,16 @@ export async function writeUser(
   const { userId, universityId, email } = identity;
   const batch = firestore.batch();
   batch.set(firestore.doc(`accounts/${userId}`), {
+    ...DEFAULT_ACCOUNT_FIELDS,
     universityId,
-    role: "member",
-    status: "active",
-    suspendedUntil: null,
-    suspensionReason: null,
-    tokenBalance: 0,
-    activeDeviceIds: [],
     createdAt: Timestamp.fromMillis(identity.linkedAt),
     ...account,
   });
   batch.set(firestore.doc(`users/${userId}`), { ...DEFAULT_USER_FIELDS, universityId, ...user });
   batch.set(firestore.doc(`profiles/${userId}`), { ...DEFAULT_PROFILE_FIELDS, ...profile });
   batch.set(firestore.doc(`handles/${user.handle}`), { userId });
-  await Promise.all([batch.commit(), auth.createUser({ uid: userId, email })]);
+  batch.set(getEmailAddressReference(email), { userId, email });
+  await batch.commit();
   await writeDevice(identity);
 }
 

@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { idSchema, timestampSchema } from "../schemas";
+import { createLineSchema, idSchema, timestampSchema } from "../schemas";
+
+export const MAX_DEVICE_COUNT = 5;
+export const MAX_DEVICE_NAME_LENGTH = 60;
+
+export const deviceNameSchema = createLineSchema(MAX_DEVICE_NAME_LENGTH).min(1);
 
 /** A 32-byte Curve25519 public key in base64. */
 export const publicKeySchema = z.string().regex(/^[A-Za-z0-9+/]{43}=$/);

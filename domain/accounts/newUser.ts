@@ -1,4 +1,14 @@
+import type { Account } from "./account";
 import type { Profile, User } from "./user";
+
+export const DEFAULT_ACCOUNT_FIELDS = {
+  role: "member",
+  status: "active",
+  suspendedUntil: null,
+  suspensionReason: null,
+  tokenBalance: 0,
+  activeDeviceIds: [],
+} satisfies Partial<Account>;
 
 export const DEFAULT_USER_FIELDS = {
   avatar: null,

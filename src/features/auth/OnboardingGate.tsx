@@ -1,6 +1,21 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { Screen } from "@/components/ui/Screen";
+import { useSession } from "@/hooks/contexts";
+import { Onboarding } from "./onboarding/Onboarding";
+import { getOnboardingProgress } from "./onboarding/onboardingProgress";
 
-/** Shows Onboarding until the user has finished it, then `children`. */
+/** Shows Onboarding until the user has finished it, then `children`. It reads only local storage. */
 export function OnboardingGate({ children }: { children: ReactNode }) {
-  return children;
+  const { store, advanceTo } = getOnboardingProgress(useSession());
+  const { step } = useStore(store);
+
+  if (step === undefined) return <Screen>{null}</Screen>;
+  if (step === "finished") return children;
+  return (
+    <BottomSheetModalProvider>
+      <Onboarding step={step} onAdvance={advanceTo} />
+    </BottomSheetModalProvider>
+  );
 }

@@ -1,5 +1,21 @@
-import { Screen } from "@/components/ui/Screen";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createNavigationTheme } from "@/styles/libraryThemes";
+import { useTheme } from "@/styles/theme";
+import { CodeEntryScreen } from "./signIn/CodeEntryScreen";
+import type { SignInRoutes } from "./signIn/routes";
+import { WelcomeScreen } from "./signIn/WelcomeScreen";
 
+const Stack = createNativeStackNavigator<SignInRoutes>();
+
+/** The signed-out app. */
 export function SignInFlow() {
-  return <Screen>{null}</Screen>;
+  return (
+    <NavigationContainer theme={createNavigationTheme(useTheme())}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
 }

@@ -1,0 +1,49 @@
+import { openSettings } from "expo-linking";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { FailureNotice, Notice } from "@/components/ui/Notice";
+import { useAction } from "@/hooks/useAction";
+import { OnboardingPage, type OnboardingStepProps } from "./OnboardingPage";
+import { PermissionArtwork } from "./PermissionArtwork";
+
+interface PermissionStepProps extends OnboardingStepProps {
+  step: "notifications" | "location";
+  /** Shows the system prompt, and resolves to whether the permission was granted. */
+  requestPermission(): Promise<boolean>;
+}
+
+export function PermissionStep({ step, requestPermission, onDone }: PermissionStepProps) {
+  const { t } = useTranslation(["auth", "common"]);
+  const [isRefused, setIsRefused] = useState(false);
+  const request = useAction(async () => {
+    if (await requestPermission()) onDone();
+    else setIsRefused(true);
+  });
+
+  const footer = isRefused ? (
+    <>
+      <Notice
+        message={t(`onboarding.${step}.refused`)}
+        action={{ label: t("common:actions.openSettings"), onPress: openSettings }}
+      />
+      <Button label={t("common:actions.continue")} onPress={onDone} />
+    </>
+  ) : (
+    <>
+      <FailureNotice reason={request.failureReason} />
+      <Button
+        label={t(`onboarding.${step}.allow`)}
+        isLoading={request.isPending}
+        onPress={request.run}
+      />
+      <Button label={t("common:actions.notNow")} variant="plain" onPress={onDone} />
+    </>
+  );
+
+  return (
+    <OnboardingPage step={step} footer={footer}>
+      <PermissionArtwork step={step} />
+    </OnboardingPage>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { revokeDeviceContract } from "@domain/auth/callables";
+import { SECOND_MS } from "@domain/time";
+import { useToast } from "@/components/ui/Toast";
+import { useSession, useSessionController } from "@/hooks/contexts";
+import { useAction } from "@/hooks/useAction";
+import { callFunction } from "@/services/firebase/callFunction";
+
+const REVOKE_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Revokes this device and erases its data. Without the server it still erases them, and says so. */
+export function useSignOut() {
+  const { t } = useTranslation("auth");
+  const { services, deviceId } = useSession();
+  const controller = useSessionController();
+  const showToast = useToast();
+
+  return useAction(async () => {
+    const options = { timeout: REVOKE_TIMEOUT_MS };
+    try {
+      await callFunction(services.firebase, revokeDeviceContract, { deviceId }, options);
+    } catch {
+      showToast(t("signedOutOffline"));
+    }
+    await controller.endSession();
+  });
+}
