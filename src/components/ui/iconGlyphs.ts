@@ -11,6 +11,7 @@ export const iconGlyphs = {
   add: "plus",
   back: "chevron-left",
   forward: "chevron-right",
+  previous: "chevron-left",
   expand: "chevron-down",
   close: "close",
   check: "check",
