@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import type { EntryList, EntryListState } from "@/services/entries/entryListTypes";
 import { useIsOnline } from "./useIsOnline";
+import { useBlockedUserIds } from "./useRelationships";
 
 interface EntryListView<Item> extends EntryListState<Item> {
   /** True from `refresh` until the server answers. For a `RefreshControl`. */
@@ -16,7 +17,11 @@ export function useEntryList<Item>(list: EntryList<Item>): EntryListView<Item> {
   const state = useStore(list.store);
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const items = useMemo(() => state.items, [state.items]);
+  const blockedUserIds = useBlockedUserIds();
+  const items = useMemo(
+    () => state.items?.filter((item) => !blockedUserIds.has(list.getOwnerId(item))),
+    [state.items, blockedUserIds, list],
+  );
 
   if (isRefreshing && (state.isCurrent || state.failureReason !== null || !isOnline)) {
     setIsRefreshing(false);

@@ -55,3 +55,12 @@ export async function createTestLike(
     .doc(`posts/${postId}/likes/${userId}`)
     .set({ userId, createdAt: Timestamp.fromMillis(createdAt) });
 }
+
+export async function createTestSave(
+  { userId }: Pick<Identity, "userId">,
+  postId: string,
+): Promise<void> {
+  await firestore
+    .doc(`accounts/${userId}/savedPosts/${postId}`)
+    .set({ targetId: postId, sortAt: Timestamp.now() });
+}

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { timestampSchema } from "@domain/schemas";
+import { getBlockedUserIdStore } from "../relationships/blocks";
 import type { Session } from "../session/session";
 import type { EntryList, EntryListOptions, EntryListState } from "./entryListTypes";
 import { openLivePages, PAGE_SIZE, type LivePages } from "./livePages";
@@ -41,6 +42,7 @@ export function createEntryList<Item extends { id: string }>(
   let listedTimes: SortTimes = new Map();
   let receivedTimes: SortTimes | undefined;
   let pages: LivePages | undefined;
+  let unsubscribeFromBlocks: (() => void) | undefined;
   let requestedItemCount = 0;
   let retainCount = 0;
 
@@ -110,6 +112,7 @@ export function createEntryList<Item extends { id: string }>(
   }
 
   function stopListening(): void {
+    unsubscribeFromBlocks?.();
     pages?.close();
     pages = undefined;
     receivedTimes = undefined;
@@ -126,6 +129,10 @@ export function createEntryList<Item extends { id: string }>(
       ...observer,
       onChange: handleEntries,
       onOverflow: startListening,
+    });
+    unsubscribeFromBlocks = getBlockedUserIdStore(session).subscribe(() => {
+      targets.invalidateDenied();
+      handleChange();
     });
   }
 

@@ -18,6 +18,8 @@ export interface TargetSet<Item> {
   watch(id: string): () => void;
   /** Makes the next `load` read `id` again. */
   invalidate(id: string): void;
+  /** Invalidates the targets that were denied. */
+  invalidateDenied(): void;
   /** Invalidates every target, forgets all but `keptIds`, and has the rules checked again. */
   reset(keptIds: string[]): void;
   close(): void;
@@ -88,6 +90,9 @@ export function createTargetSet<Item>(
     invalidate(id) {
       loadedIds.delete(id);
       stopListening(id);
+    },
+    invalidateDenied() {
+      for (const [id, value] of values) if (value === null) loadedIds.delete(id);
     },
     reset(keptIds) {
       stopAllListeners();

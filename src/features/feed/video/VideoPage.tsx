@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import type { Post } from "@domain/feed/post";
+import { VideoPlayer } from "@/components/media/VideoPlayer";
+import { Icon } from "@/components/ui/Icon";
+import { useBottomInset } from "@/components/ui/Screen";
+import { useSession } from "@/hooks/contexts";
+import { useLiveItem } from "@/hooks/useEntryList";
+import { radii, spacing } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+import { PostActions } from "../card/PostActions";
+import { PostAuthor } from "../card/PostAuthor";
+import { PostMenu } from "../card/PostMenu";
+import { PostText } from "../card/PostText";
+import { Scrim } from "../card/Scrim";
+import { getFeedList } from "../postLists";
+
+interface VideoPageProps {
+  post: Post;
+  height: number;
+  isVisible: boolean;
+  isMuted: boolean;
+}
+
+/** One screen of the video viewer. A tap pauses it. */
+export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
+  const { post, height, isVisible, isMuted } = props;
+  const { t } = useTranslation("feed");
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const paddingBottom = useBottomInset();
+  const [isPaused, setIsPaused] = useState(false);
+  const progress = useSharedValue(0);
+  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  useLiveItem(getFeedList(useSession()), post.id);
+  if (isPaused && !isVisible) setIsPaused(false);
+
+  const [video] = post.media;
+  if (!video) return null;
+  const openPost = () => navigation.navigate("PostDetail", { postId: post.id });
+
+  return (
+    <View aria-hidden={!isVisible} style={[styles.page, { height }]}>
+      <Pressable
+        role="button"
+        aria-label={t(isPaused ? "video.play" : "video.pause")}
+        onPress={() => setIsPaused(!isPaused)}
+        style={[StyleSheet.absoluteFill, styles.centered]}
+      >
+        <VideoPlayer
+          reference={video}
+          isPlaying={isVisible && !isPaused}
+          isMuted={isMuted}
+          contentFit={video.height > video.width ? "cover" : "contain"}
+          onProgress={(fraction) => progress.set(fraction)}
+          style={StyleSheet.absoluteFill}
+        />
+        {isPaused && (
+          <View style={styles.pausedSign}>
+            <Icon name="play" size="huge" tone="onMedia" />
+          </View>
+        )}
+      </Pressable>
+      <View style={styles.actions}>
+        <PostActions post={post} variant="media" isVertical onPressComments={openPost} />
+      </View>
+      <Scrim edge="bottom" style={[styles.details, { paddingBottom }]}>
+        <View style={styles.authorRow}>
+          <PostAuthor post={post} isOnMedia />
+          <PostMenu post={post} variant="media" />
+        </View>
+        <PostText text={post.text} ground="media" onOpen={openPost} />
+        <View style={styles.track}>
+          <Animated.View style={[styles.progress, progressStyle]} />
+        </View>
+      </Scrim>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  page: { justifyContent: "flex-end" },
+  centered: { alignItems: "center", justifyContent: "center" },
+  pausedSign: {
+    padding: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.mediaControl,
+  },
+  // The buttons overlap the clear end of the scrim, and line up with the menu button.
+  actions: {
+    zIndex: 1,
+    alignSelf: "flex-end",
+    marginRight: spacing.gutter,
+    marginBottom: spacing.md - 2 * spacing.xxl,
+  },
+  details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 * spacing.xxl },
+  authorRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+  track: {
+    height: 3,
+    overflow: "hidden",
+    borderRadius: radii.full,
+    backgroundColor: colors.mediaTrack,
+  },
+  progress: { flex: 1, transformOrigin: "left", backgroundColor: colors.onMedia },
+}));
