@@ -447,6 +447,27 @@ service cloud.firestore {
         && request.resource.data == { 'targetId': postId, 'sortAt': request.time };
     }
 
+    // ---- Story views ----
+
+    // Authors list their own stories directly. Everyone else goes through feedEntries.
+    match /posts/{postId} {
+      allow list: if isOwner(resource.data.authorId) && resource.data.isStory == true;
+    }
+
+    match /posts/{postId}/views/{userId} {
+      allow read: if isOwner(getPost(postId).authorId);
+      allow create: if isOwner(userId)
+        && getPost(postId).isStory
+        && getPost(postId).authorId != userId
+        && canReadPost(getPost(postId))
+        && request.resource.data == { 'userId': userId, 'storyId': postId, 'createdAt': request.time };
+    }
+
+    // The stories that the requester has seen, on any device.
+    match /{parentPath=**}/views/{userId} {
+      allow list: if isOwner(resource.data.userId);
+    }
+
     // ---- Plans ----
 
     function getPlanDetailFields() {

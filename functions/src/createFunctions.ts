@@ -24,7 +24,7 @@ export function createFunctions(services: FunctionServices) {
     ...createTranslationFunctions(services),
     ...createMediaFunctions(services),
     ...createFeedFunctions(services),
-    ...createStoriesFunctions(services),
+    ...createStoriesFunctions(),
     ...createPlansFunctions(),
     ...createTokensFunctions(),
     ...createCallsFunctions(services),

@@ -1,5 +1,6 @@
-import type { FunctionServices } from "../FunctionServices";
+import { createScheduledJob } from "../core/scheduledJobs";
+import { removeExpiredStories } from "./removeExpiredStories";
 
-export function createStoriesFunctions(services: FunctionServices) {
-  return {};
+export function createStoriesFunctions() {
+  return { removeExpiredStories: createScheduledJob("every 15 minutes", removeExpiredStories) };
 }
