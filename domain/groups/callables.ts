@@ -15,7 +15,6 @@ const userIdsSchema = z
 
 const groupInputSchema = z.object({ conversationId: idSchema });
 const memberInputSchema = groupInputSchema.extend({ userId: idSchema });
-const emptyOutputSchema = z.object({});
 
 /** The refusal of `createGroup` and `addGroupMembers` when the caller may not message someone. */
 export const unreachableRefusalSchema = z.object({
@@ -36,29 +35,29 @@ export const createGroupContract = defineCallable({
 export const addGroupMembersContract = defineCallable({
   name: "addGroupMembers",
   input: groupInputSchema.extend({ userIds: userIdsSchema }),
-  output: emptyOutputSchema,
+  output: z.null(),
 });
 
 export const removeGroupMemberContract = defineCallable({
   name: "removeGroupMember",
   input: memberInputSchema,
-  output: emptyOutputSchema,
+  output: z.null(),
 });
 
 export const promoteGroupMemberContract = defineCallable({
   name: "promoteGroupMember",
   input: memberInputSchema,
-  output: emptyOutputSchema,
+  output: z.null(),
 });
 
 export const renameGroupContract = defineCallable({
   name: "renameGroup",
   input: groupInputSchema.extend({ title: groupTitleSchema }),
-  output: emptyOutputSchema,
+  output: z.null(),
 });
 
 export const leaveGroupContract = defineCallable({
   name: "leaveGroup",
   input: groupInputSchema,
-  output: emptyOutputSchema,
+  output: z.null(),
 });

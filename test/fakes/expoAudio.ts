@@ -1,9 +1,8 @@
-import { copyFileSync, mkdtempSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { pathToFileURL } from "node:url";
 import type { AudioMode, AudioStatus } from "expo-audio";
 import { useState } from "react";
+import { createDataUri } from "../../dev/media/nodeUris";
 
 // Replaces expo-audio in every screen test. A test drives it through `fakeAudio`.
 
@@ -16,7 +15,6 @@ function createInitialState() {
     /** What a running recorder reports. */
     durationMillis: 0,
     metering: -20,
-    recordedPaths: [] as string[],
     players: [] as FakeAudioPlayer[],
   };
 }
@@ -33,20 +31,19 @@ export async function requestRecordingPermissionsAsync() {
   return { granted: fakeAudio.isMicrophoneGranted };
 }
 
+export const getRecordingPermissionsAsync = requestRecordingPermissionsAsync;
+
 export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
   fakeAudio.mode = mode;
 }
 
 /** Every recording is a copy of the seeded Spanish voice note. */
-export function createFakeRecorder() {
+function createFakeRecorder() {
   const recorder = {
     uri: null as string | null,
     isRecording: false,
     async prepareToRecordAsync() {
-      const path = join(mkdtempSync(join(tmpdir(), "quadside-recording-")), "recording.m4a");
-      copyFileSync(RECORDED_FILE_PATH, path);
-      fakeAudio.recordedPaths.push(path);
-      recorder.uri = pathToFileURL(path).href;
+      recorder.uri = createDataUri(readFileSync(RECORDED_FILE_PATH));
     },
     record() {
       if (!fakeAudio.mode.allowsRecording) throw new Error("allowsRecording is false");

@@ -27,18 +27,18 @@ export function updateGroupAsMember<Result>(
   });
 }
 
-/** Like `updateGroupAsMember`, for admins only. Resolves to a callable's empty output. */
+/** Like `updateGroupAsMember`, for admins only. */
 export function updateGroupAsAdmin(
   account: Account,
   conversationId: string,
   update: GroupUpdate<void>,
-): Promise<Record<string, never>> {
+): Promise<null> {
   return updateGroupAsMember(account, conversationId, async (transaction, group) => {
     if (!group.adminIds.includes(account.id)) {
       throw createRefusal("notAdmin", `userId ${account.id} is not an admin of ${group.id}`);
     }
     await update(transaction, group);
-    return {};
+    return null;
   });
 }
 

@@ -37,7 +37,7 @@ export const leaveGroup = createAccountCallable(
     if (memberIds.length === 0) {
       await firestore.recursiveDelete(getConversationReference(conversationId));
     }
-    return {};
+    return null;
   },
   { allowsSuspended: true },
 );
