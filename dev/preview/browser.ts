@@ -7,7 +7,7 @@ const NAVIGATION_TIMEOUT_MS = 300_000;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -15,6 +15,7 @@ export function launchBrowser(): Promise<Browser> {
       "--disable-quic",
       "--use-fake-device-for-media-stream",
       "--autoplay-policy=no-user-gesture-required",
+      ...extraArguments,
     ],
   });
 }
