@@ -5,6 +5,7 @@ import {
   notificationSettingsSchema,
   type NotificationCategory,
 } from "@domain/notifications/notification";
+import { requireNetwork } from "@/services/session/requireNetwork";
 import { createRemoteDocument, createRemoteQuery } from "@/services/session/remoteValue";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
 
@@ -45,10 +46,12 @@ export const getRemoteNotificationSettings = defineSessionSingleton((session) =>
   createRemoteDocument(session, getSettingsReference(session), notificationSettingsSchema),
 );
 
-export function saveNotificationSetting(
+/** Refuses offline, since Firestore would lose the write if the app closed. */
+export async function saveNotificationSetting(
   session: Session,
   category: NotificationCategory,
   isEnabled: boolean,
 ): Promise<void> {
-  return setDoc(getSettingsReference(session), { [category]: isEnabled }, { merge: true });
+  requireNetwork(session);
+  await setDoc(getSettingsReference(session), { [category]: isEnabled }, { merge: true });
 }
