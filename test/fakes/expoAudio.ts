@@ -38,7 +38,7 @@ export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void>
 }
 
 /** Every recording is a copy of the seeded Spanish voice note. */
-function createFakeRecorder() {
+export function createFakeRecorder() {
   const recorder = {
     uri: null as string | null,
     isRecording: false,
