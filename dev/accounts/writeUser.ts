@@ -38,17 +38,15 @@ export async function writeUser(
 }
 
 /** Links a device without updating the user's conversations. */
-export async function writeDevice({
-  userId,
-  deviceId,
-  publicKey,
-  linkedAt,
-}: Identity): Promise<void> {
+export async function writeDevice(
+  { userId, deviceId, publicKey, linkedAt }: Identity,
+  name = "Pixel 9",
+): Promise<void> {
   const linkTime = Timestamp.fromMillis(linkedAt);
   const device = {
     userId,
     publicKey,
-    name: "Pixel 9",
+    name,
     linkedAt: linkTime,
     lastSeen: linkTime,
     revoked: false,

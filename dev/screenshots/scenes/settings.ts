@@ -1,0 +1,59 @@
+import type { Scene } from "../scene";
+import { linkSceneDevices } from "../sceneDevices";
+
+export const scenes: Scene[] = [
+  {
+    name: "settings",
+    login: "ruth",
+    path: "/settings",
+    async play({ page, t, capture, press, waitForText, setOnline }) {
+      const pressRow = (title: string) => press(new RegExp(title));
+      await waitForText(t("settings:messagePolicy.title"));
+      await capture("full");
+      await pressRow(t("settings:profileVisibility.title"));
+      await capture("choices");
+      await pressRow(t("settings:profileVisibility.options.university.caption"));
+
+      await pressRow(t("settings:devices.title"));
+      await waitForText(t("settings:devices.emptyTitle"));
+      await capture("devices-empty");
+      await press(t("actions.back"));
+      await pressRow(t("settings:data.title"));
+      await capture("data");
+      await press(t("actions.back"));
+
+      await pressRow(t("settings:deletion.title"));
+      await capture("deletion");
+      await page.getByRole("textbox").fill(t("settings:deletion.confirmationWord"));
+      await capture("deletion-confirmed");
+      await press(t("actions.back"));
+
+      await setOnline(false);
+      await capture("offline");
+      await pressRow(t("settings:signOut.action"));
+      await capture("sign-out");
+    },
+  },
+  {
+    name: "devices",
+    login: "marcus",
+    path: "/settings",
+    prepare: () => linkSceneDevices("marcus"),
+    async play({ page, t, capture, press, waitForText, setOnline }) {
+      await waitForText(t("settings:messagePolicy.title"));
+      await setOnline(false);
+      await press(new RegExp(t("settings:devices.title")));
+      await capture("loading");
+      await setOnline(true);
+      await waitForText("iPad Air");
+      await capture("full");
+
+      await page.route("**/revokeDevice", (route) => route.abort());
+      await press(t("settings:devices.signOut", { name: "iPad Air" }));
+      await capture("confirm");
+      await press(t("settings:signOut.action"));
+      await waitForText(t("failures.offline"));
+      await capture("error");
+    },
+  },
+];
