@@ -1,11 +1,10 @@
-import { onCall } from "firebase-functions/https";
 import { createFunctions } from "../../functions/src/createFunctions";
+import { benchmarkBaselines } from "./benchmarkBaselines";
 import { restoreTestDevice } from "./restoreTestDevice";
 import { createDevFunctionServices } from "./services";
 
 export = {
   ...createFunctions(createDevFunctionServices()),
   restoreTestDevice,
-  /** The baseline of the benchmarks of callables. */
-  doNothing: onCall(() => null),
+  ...benchmarkBaselines,
 };

@@ -6,7 +6,7 @@ import { createRefusal } from "../core/refusal";
 import { listVisiblePlans } from "../plans/visiblePlans";
 import type { AssistantModel, ModelMessage } from "./AssistantModel";
 import { createPrompt } from "./prompt";
-import { refundQuestion, reserveQuestion } from "./quota";
+import { refundQuestion, reserveQuestionWhile } from "./quota";
 import { listRecentTurns, saveExchange } from "./turns";
 
 const CONTEXT_PLAN_COUNT = 15;
@@ -36,15 +36,13 @@ export async function answerQuestion(
   { exchangeId, question }: { exchangeId: string; question: string },
   { account, now, response }: CallerContext,
 ): Promise<{ answer: string }> {
-  const [{ timeZone }, turns, plans] = await Promise.all([
-    getUniversity(account.universityId),
-    listRecentTurns(account.id),
-    listVisiblePlans(account, now, CONTEXT_PLAN_COUNT),
-  ]);
+  const { timeZone } = await getUniversity(account.universityId);
+  const dayKey = getDayKey(now, timeZone);
+  const [turns, plans] = await reserveQuestionWhile(account.id, dayKey, () =>
+    Promise.all([listRecentTurns(account.id), listVisiblePlans(account, now, CONTEXT_PLAN_COUNT)]),
+  );
   const history = turns.filter((turn) => turn.exchangeId !== exchangeId);
   const prompt = createPrompt({ question, history, plans, timeZone, now });
-  const dayKey = getDayKey(now, timeZone);
-  await reserveQuestion(account.id, dayKey);
 
   const { answer, isComplete } = await relayAnswer(model, prompt, response);
   if (answer === "") await refundQuestion(account.id, dayKey);

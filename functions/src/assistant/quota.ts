@@ -12,7 +12,7 @@ export function getQuotaReference(userId: string) {
 }
 
 /** Counts one question on the day `dayKey`, or refuses with `quotaExhausted`. */
-export async function reserveQuestion(userId: string, dayKey: string): Promise<void> {
+async function reserveQuestion(userId: string, dayKey: string): Promise<void> {
   const reference = getQuotaReference(userId);
   await firestore.runTransaction(async (transaction) => {
     const quota = parseOptionalDocument(assistantQuotaSchema, await transaction.get(reference));
@@ -35,4 +35,20 @@ export async function refundQuestion(userId: string, dayKey: string): Promise<vo
     if (quota?.dayKey === dayKey)
       transaction.update(reference, { questionCount: quota.questionCount - 1 });
   });
+}
+
+/** Reserves a question and runs `prepare` at the same time. If `prepare` fails, nothing is counted. */
+export async function reserveQuestionWhile<Result>(
+  userId: string,
+  dayKey: string,
+  prepare: () => Promise<Result>,
+): Promise<Result> {
+  const [reservation, preparation] = await Promise.allSettled([
+    reserveQuestion(userId, dayKey),
+    prepare(),
+  ]);
+  if (reservation.status === "rejected") throw reservation.reason;
+  if (preparation.status === "fulfilled") return preparation.value;
+  await refundQuestion(userId, dayKey);
+  throw preparation.reason;
 }
