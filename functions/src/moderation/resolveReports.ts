@@ -103,7 +103,7 @@ async function applyResolution(transaction: Transaction, resolution: Resolution)
   });
 }
 
-export function createResolveReports(services: FunctionServices) {
+export function createResolveReports(services: Pick<FunctionServices, "mediaStorage">) {
   return createAccountCallable(
     resolveReportsContract,
     async ({ decision, ...target }, { account: moderator, now }) => {

@@ -1,4 +1,6 @@
 import type { Feature } from "@/navigation/routes";
+import { ModerationQueueScreen } from "./ModerationQueueScreen";
+import { ReportScreen } from "./ReportScreen";
 
 export type ModerationRoutes = {
   Report:
@@ -8,4 +10,9 @@ export type ModerationRoutes = {
   ModerationQueue: undefined;
 };
 
-export const moderationFeature: Feature<keyof ModerationRoutes> = { screens: {} };
+export const moderationFeature: Feature<keyof ModerationRoutes> = {
+  screens: {
+    Report: { component: ReportScreen },
+    ModerationQueue: { component: ModerationQueueScreen, path: "moderation" },
+  },
+};

@@ -1,0 +1,97 @@
+import { getPairId } from "@domain/friends/relationship";
+import type { ReportTarget } from "@domain/moderation/report";
+import type { Identity } from "@/services/session/identity";
+import { firestore } from "../../functions/src/core/firebase";
+import {
+  createTestBlock,
+  createTestCampus,
+  createTestDevice,
+  createTestFriendship,
+  createTestUniversity,
+  createTestUser,
+  revokeTestDevice,
+  suspendTestUser,
+  type TestUser,
+} from "./factories";
+
+export { readContentKey, writeReport as createTestReport } from "../../dev/seed/reportWriter";
+
+export async function createTestFriendRequest(requester: Identity, recipient: Identity) {
+  const userIds = [requester.userId, recipient.userId].sort();
+  await firestore.doc(`friendships/${getPairId(requester.userId, recipient.userId)}`).set({
+    userA: userIds[0],
+    userB: userIds[1],
+    userIds,
+    requesterId: requester.userId,
+    state: "pending",
+    createdAt: new Date(),
+  });
+}
+
+/** Undefined when the two have no friendship or request. */
+export async function readFriendshipState(user: Identity, otherUser: Identity) {
+  return readField(`friendships/${getPairId(user.userId, otherUser.userId)}`, "state");
+}
+
+export async function readField(path: string, field: string): Promise<unknown> {
+  return (await firestore.doc(path).get()).get(field);
+}
+
+/** A new campus that also has the moderator `ruth`. */
+export async function createModeratedCampus() {
+  const campus = await createTestCampus();
+  const ruth = await createTestUser(campus.university, {
+    displayName: "Ruth Adeyemi",
+    account: { role: "moderator" },
+  });
+  return { ...campus, ruth };
+}
+
+export function createTarget(
+  targetType: ReportTarget["targetType"],
+  targetId: string,
+  parentId = "",
+): ReportTarget {
+  return { targetType, targetId, parentId };
+}
+
+/** A new user of every kind that a rule tells apart, relative to `owner`. */
+export async function createRequesters() {
+  const university = await createTestUniversity();
+  const createStudent = () => createTestUser(university);
+  const moderatorAccount = { account: { role: "moderator" } };
+  const [owner, friend, classmate, blocked, blocker, suspended, moderator, otherUniversity] =
+    await Promise.all([
+      createStudent(),
+      createStudent(),
+      createStudent(),
+      createStudent(),
+      createStudent(),
+      createStudent(),
+      createTestUser(university, moderatorAccount),
+      // A moderator, which gives no right at this university.
+      createTestUser(await createTestUniversity(), moderatorAccount),
+    ]);
+  const revokedDevice = await createTestDevice(owner);
+  await Promise.all([
+    createTestFriendship(owner, friend),
+    createTestBlock(owner, blocked),
+    createTestBlock(blocker, owner),
+    suspendTestUser(suspended),
+    revokeTestDevice(revokedDevice),
+  ]);
+  return {
+    owner,
+    friend,
+    classmate,
+    blocked,
+    blocker,
+    suspended,
+    moderator,
+    otherUniversity,
+    revokedDevice,
+    signedOut: null,
+  } satisfies Record<string, TestUser | null>;
+}
+
+export type Requesters = Awaited<ReturnType<typeof createRequesters>>;
