@@ -17,6 +17,8 @@ import { DevDateTimePicker } from "./DevDateTimePicker";
 import { TestLogins } from "./TestLogins";
 
 const isBrowser = Platform.OS === "web";
+/** Opening the preview with `?refusePush` shows the app without notification permission. */
+const isPushRefused = isBrowser && location.search.includes("refusePush");
 
 /** The backend runs on the computer that serves the bundle, at the same port offset as Metro. */
 function findBackendAddress(): BackendAddress {
@@ -38,7 +40,7 @@ export function createDevServices(): AppServices {
     cipher: expoCipher,
     connectivity: isBrowser ? browserConnectivity : netInfoConnectivity,
     media: createDevMediaServices(address, firebase),
-    push: createLocalPush(address, "granted"),
+    push: createLocalPush(address, isPushRefused ? "refused" : "granted"),
     callTransport: createFakeCallTransport(),
     DateTimePicker: DevDateTimePicker,
     WelcomeFooter: TestLogins,
