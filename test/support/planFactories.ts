@@ -1,10 +1,13 @@
 import { Timestamp } from "firebase-admin/firestore";
+import type { Conversation } from "@domain/chats/conversation";
 import { parseDocument } from "@domain/documents";
-import { planSchema, type Plan } from "@domain/plans/plan";
+import { getPlanConversationId, planSchema, type Plan } from "@domain/plans/plan";
 import { DAY_MS, HOUR_MS } from "@domain/time";
 import type { Identity } from "@/services/session/identity";
+import { readConversation } from "../../dev/seed/chatWriters";
 import { firestore } from "../../functions/src/core/firebase";
 import { createTestId } from "./factories";
+import { waitUntil } from "./waitUntil";
 
 /** An open, two-hour plan that starts in a day. It is not stored. */
 export function buildTestPlan(
@@ -52,4 +55,9 @@ export async function createTestPlan(host: Identity, overrides: Partial<Plan> = 
 
 export async function readTestPlan(planId: string): Promise<Plan> {
   return parseDocument(planSchema, await firestore.doc(`plans/${planId}`).get());
+}
+
+/** Resolves when the plan's trigger has run. */
+export function waitForPlanChat(planId: string): Promise<Conversation> {
+  return waitUntil(() => readConversation(getPlanConversationId(planId)));
 }

@@ -2,16 +2,18 @@ import type { Account } from "@domain/accounts/account";
 import { parseDocument } from "@domain/documents";
 import { ACTIVE_PLAN_STATES, isPlanActive, planSchema, type Plan } from "@domain/plans/plan";
 import { firestore } from "../core/firebase";
-import { areFriends, isBlockedEitherWay } from "../core/relationships";
+import { areFriends, isBlockedEitherWay, listBlockedEitherWay } from "../core/relationships";
 
 /** How many plans `listVisiblePlans` reads for each one that it may return. */
 const SCAN_FACTOR = 3;
 
+async function isSharedWith({ hostId, visibility }: Plan, userId: string): Promise<boolean> {
+  return visibility === "university" || userId === hostId || areFriends(userId, hostId);
+}
+
 /** Whether blocks and `visibility` let `userId`, a member of the plan's university, see it. */
 export async function isInPlanAudience(plan: Plan, userId: string): Promise<boolean> {
-  if (userId === plan.hostId) return true;
-  if (await isBlockedEitherWay(userId, plan.hostId)) return false;
-  return plan.visibility === "university" || areFriends(userId, plan.hostId);
+  return !(await isBlockedEitherWay(userId, plan.hostId)) && isSharedWith(plan, userId);
 }
 
 /** The same test as the `get` rule of plans, without its exceptions for a hidden plan. */
@@ -27,16 +29,19 @@ export async function listVisiblePlans(
   now: number,
   limit: number,
 ): Promise<Plan[]> {
-  const snapshots = await firestore
+  const activePlans = firestore
     .collection("plans")
     .where("universityId", "==", account.universityId)
     .where("state", "in", ACTIVE_PLAN_STATES)
     .orderBy("startsAt")
-    .limit(limit * SCAN_FACTOR)
-    .get();
+    .limit(limit * SCAN_FACTOR);
+  const [snapshots, blockedIds] = await Promise.all([
+    activePlans.get(),
+    listBlockedEitherWay(account.id),
+  ]);
   const plans = snapshots.docs
     .map((snapshot) => parseDocument(planSchema, snapshot))
-    .filter((plan) => isPlanActive(plan, now));
-  const visibilities = await Promise.all(plans.map((plan) => isPlanVisible(plan, account)));
-  return plans.filter((_, index) => visibilities[index]).slice(0, limit);
+    .filter((plan) => isPlanActive(plan, now) && !plan.hidden && !blockedIds.has(plan.hostId));
+  const isShared = await Promise.all(plans.map((plan) => isSharedWith(plan, account.id)));
+  return plans.filter((_, index) => isShared[index]).slice(0, limit);
 }

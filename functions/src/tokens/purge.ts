@@ -1,6 +1,7 @@
 import { parseOptionalDocument } from "@domain/documents";
 import { rankingSchema } from "@domain/tokens/ranking";
 import { findAccount } from "../core/accounts";
+import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
 import { firestore } from "../core/firebase";
 import { rebuildLeaders } from "./scores";
 
@@ -22,10 +23,5 @@ export async function withdrawTokensData(userId: string): Promise<void> {
 
 export async function purgeTokensData(userId: string): Promise<void> {
   await withdrawTokensData(userId);
-  const events = await firestore
-    .collection("tokenEvents")
-    .where("userId", "==", userId)
-    .select()
-    .get();
-  await Promise.all(events.docs.map((event) => event.ref.delete()));
+  await deleteMatchingDocuments(firestore.collection("tokenEvents").where("userId", "==", userId));
 }

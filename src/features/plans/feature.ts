@@ -1,15 +1,24 @@
+import type { PlanCategory } from "@domain/plans/plan";
 import type { Feature } from "@/navigation/routes";
+import { PlanAttendeesScreen } from "./PlanAttendeesScreen";
+import { PlanDetailScreen } from "./PlanDetailScreen";
+import { PlanFormScreen } from "./PlanFormScreen";
+import { getPlanChannel } from "./planWrites";
 
 export type PlanRoutes = {
   PlanDetail: { planId: string };
-  /** With `planId` it edits that plan. Otherwise `title` and `category` prefill a new one. */
+  PlanAttendees: { planId: string };
+  /** Edits `planId`, reopens the failed `draftId`, or prefills a new plan with the other two. */
   PlanForm:
-    | {
-        planId?: string;
-        title?: string;
-        category?: "study" | "sport" | "party" | "event" | "other";
-      }
-    | undefined;
+    { planId?: string; draftId?: string; title?: string; category?: PlanCategory } | undefined;
 };
 
-export const plansFeature: Feature<keyof PlanRoutes> = { screens: {} };
+export const plansFeature: Feature<keyof PlanRoutes> = {
+  screens: {
+    PlanDetail: { component: PlanDetailScreen, path: "plans/:planId" },
+    PlanAttendees: { component: PlanAttendeesScreen },
+    PlanForm: { component: PlanFormScreen, options: { animation: "slide_from_bottom" } },
+  },
+  // Opening the channel publishes the plans that an earlier run queued.
+  start: getPlanChannel,
+};

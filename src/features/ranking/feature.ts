@@ -1,8 +1,17 @@
 import type { Feature } from "@/navigation/routes";
+import { RankingScreen } from "./RankingScreen";
+import { TokenHistoryScreen } from "./TokenHistoryScreen";
+import { TokensOverlay } from "./TokensOverlay";
 
 export type RankingRoutes = {
   Ranking: undefined;
   TokenHistory: undefined;
 };
 
-export const rankingFeature: Feature<keyof RankingRoutes> = { screens: {} };
+export const rankingFeature: Feature<keyof RankingRoutes> = {
+  screens: {
+    Ranking: { component: RankingScreen },
+    TokenHistory: { component: TokenHistoryScreen },
+  },
+  Overlay: TokensOverlay,
+};

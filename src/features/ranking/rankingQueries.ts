@@ -16,6 +16,7 @@ import {
 import { z } from "zod";
 import { parseDocument } from "@domain/documents";
 import {
+  compareScores,
   getRankingPath,
   RANKING_PAGE_SIZE,
   rankingSchema,
@@ -26,6 +27,7 @@ import { getFailureReason } from "@/services/firebase/failureReason";
 import { listenToDocument } from "@/services/firebase/listeners";
 import { createRemoteValue, type RemoteValue } from "@/services/session/remoteValue";
 import type { Session } from "@/services/session/session";
+import type { PageSource } from "./usePagedItems";
 
 const standingSchema = z.object({ score: scoreSchema, rank: z.int() });
 export type Standing = z.infer<typeof standingSchema>;
@@ -53,13 +55,13 @@ async function fetchScores(session: Session, period: string, ...constraints: Que
   return snapshots.docs.map((snapshot) => parseDocument(scoreSchema, snapshot));
 }
 
-export function fetchScoresAfter(session: Session, period: string, score: Score): Promise<Score[]> {
+function fetchScoresAfter(session: Session, period: string, score: Score): Promise<Score[]> {
   return fetchScores(session, period, startAfter(...toCursor(score)), limit(RANKING_PAGE_SIZE));
 }
 
 export async function fetchScoreBefore(session: Session, period: string, score: Score) {
   const scores = await fetchScores(session, period, endBefore(...toCursor(score)), limitToLast(1));
-  return scores[0] ?? null;
+  return scores[0];
 }
 
 export async function fetchRank(session: Session, period: string, score: Score): Promise<number> {
@@ -69,7 +71,7 @@ export async function fetchRank(session: Session, period: string, score: Score):
   return ahead.data().count + 1;
 }
 
-export function createRemoteLeaders(session: Session, period: string): RemoteValue<Score[]> {
+function createRemoteLeaders(session: Session, period: string): RemoteValue<Score[]> {
   const path = getRankingPath(session.universityId, period);
   return createRemoteValue(session, path, z.array(scoreSchema), ({ onValue, onFailure }) =>
     listenToDocument(doc(session.firestore, path), rankingSchema, {
@@ -77,6 +79,15 @@ export function createRemoteLeaders(session: Session, period: string): RemoteVal
       onFailure,
     }),
   );
+}
+
+export function createScoreSource(session: Session, period: string): PageSource<Score> {
+  return {
+    firstPage: createRemoteLeaders(session, period),
+    pageSize: RANKING_PAGE_SIZE,
+    fetchPageAfter: (score) => fetchScoresAfter(session, period, score),
+    compareItems: compareScores,
+  };
 }
 
 /** Null while `userId` has no score in `period`. The rank is counted again when the score changes. */

@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { PlanDetails } from "@domain/plans/plan";
+import { Text } from "@/components/ui/Text";
+import { radii, spacing } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+import { CategoryTile } from "./CategoryTile";
+
+interface PlanSummaryProps {
+  details: PlanDetails;
+  timeCaption: string;
+  placeCaption: string;
+  /** A status tag. */
+  children: ReactNode;
+}
+
+/** The content of a list row, for a stored plan and for a queued one. */
+export function PlanSummary({ details, timeCaption, placeCaption, children }: PlanSummaryProps) {
+  return (
+    <View style={styles.summary}>
+      <CategoryTile category={details.category} size={64} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant="captionStrong" tone="link">
+            {timeCaption}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {details.title}
+          </Text>
+          <Text variant="caption" tone="onSurfaceCaption" numberOfLines={2}>
+            {placeCaption}
+          </Text>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  // On a narrow phone the tag wraps below the texts.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: 140 },
+});
+
+/** The surface around a `PlanSummary`. */
+export const usePlanCardStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    padding: spacing.sm + spacing.xxs,
+    borderRadius: radii.row,
+    backgroundColor: colors.surface,
+  },
+}));

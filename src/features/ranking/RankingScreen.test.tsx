@@ -1,0 +1,86 @@
+import { fireEvent } from "@testing-library/react-native";
+import { getLinkingURL } from "expo-linking";
+import { DAY_MS } from "@domain/time";
+import { getWeekPeriod } from "@domain/tokens/ranking";
+import { createTestBlock, createTestCampus } from "../../../test/support/factories";
+import { renderApp } from "../../../test/support/renderApp";
+import { awardTestTokens, createTestScores } from "../../../test/support/tokenFactories";
+import { waitUntil } from "../../../test/support/waitUntil";
+
+// Opening the app gives its user one token.
+
+function openScreen(user, routeName) {
+  jest.mocked(getLinkingURL).mockReturnValue(`quadside://${routeName}`);
+  return renderApp(user);
+}
+
+/** Twenty users with 100 to 81 points, then Priya with 7 and Tomás with 6. */
+async function createLongRanking() {
+  const campus = await createTestCampus();
+  const { university, tomas, priya } = campus;
+  await createTestScores(university.id, getWeekPeriod(Date.now(), university.timeZone), [
+    ...Array.from({ length: 20 }, (_, i) => ({ id: `user${i}`, points: 100 - i, reachedAt: 0 })),
+    { id: priya.userId, points: 7, reachedAt: 0 },
+    { id: tomas.userId, points: 6, reachedAt: 0 },
+  ]);
+  return campus;
+}
+
+it("counts an earlier week's tokens only under All time", async () => {
+  const { university, maya, tomas } = await createTestCampus();
+  await awardTestTokens(university, tomas, { earnedAt: Date.now() - 8 * DAY_MS });
+  const app = await openScreen(maya, "Ranking");
+  await app.findByLabelText("Rank 1: You, 1 token");
+
+  await app.press("All time");
+
+  expect(await app.findByLabelText("Rank 1: Tomás Ortega, 10 tokens")).toBeOnTheScreen();
+});
+
+it("pins an own position that is beyond the first page", async () => {
+  const app = await openScreen((await createLongRanking()).maya, "Ranking");
+
+  expect(await app.findByLabelText("Rank 23: You, 1 token")).toBeOnTheScreen();
+  expect(await app.findByText("6 more to pass Tomás")).toBeOnTheScreen();
+});
+
+it("loads the next page at the end of the list", async () => {
+  const app = await openScreen((await createLongRanking()).maya, "Ranking");
+  await app.findByLabelText("Rank 23: You, 1 token");
+
+  fireEvent.scroll(app.getByText("2", { includeHiddenElements: true }), {
+    nativeEvent: { contentOffset: { x: 0, y: 600 } },
+  });
+
+  expect(await app.findByLabelText("Rank 21: Priya Nair, 7 tokens")).toBeOnTheScreen();
+});
+
+it("leaves out a user who blocked the viewer", async () => {
+  const { university, maya, tomas, priya } = await createTestCampus();
+  await awardTestTokens(university, tomas, { reason: "plan_hosted" });
+  await awardTestTokens(university, priya);
+  await createTestBlock(tomas, maya);
+
+  const app = await openScreen(maya, "Ranking");
+
+  await app.findByLabelText("Rank 2: Priya Nair, 10 tokens");
+  await waitUntil(() => expect(app.queryByText("20 tokens")).toBeNull());
+});
+
+it("lists the user's awards in the token history", async () => {
+  const { university, maya } = await createTestCampus();
+  await awardTestTokens(university, maya, { reason: "plan_hosted" });
+
+  const app = await openScreen(maya, "TokenHistory");
+
+  expect(await app.findByText("Hosted a plan")).toBeOnTheScreen();
+  expect(await app.findByText("21")).toBeOnTheScreen();
+});
+
+it("celebrates an award for a moment", async () => {
+  const app = await openScreen((await createTestCampus()).maya, "Ranking");
+
+  await app.findByText("+1 token");
+
+  await waitUntil(() => expect(app.queryByText("+1 token")).toBeNull());
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, { FadeOutUp, ZoomIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { accents } from "@/styles/colors";
+import { radii, spacing } from "@/styles/metrics";
+import { createThemedStyles } from "@/styles/theme";
+import { useDailyOpen } from "./useDailyOpen";
+import { useEarnedTokens } from "./useEarnedTokens";
+
+/** Claims the daily award, and celebrates every award above the screen without taking touches. */
+export function TokensOverlay() {
+  const { t } = useTranslation("tokens");
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const earnedCount = useEarnedTokens();
+  useDailyOpen();
+
+  return (
+    <View aria-live="polite" style={[styles.overlay, { top: top + spacing.sm }]}>
+      {earnedCount > 0 && (
+        <Animated.View entering={ZoomIn.springify()} exiting={FadeOutUp} style={styles.pill}>
+          <Icon name="tokens" size="large" tone="ink" />
+          <Text variant="subtitle" tone="ink">
+            {t("earned", { count: earnedCount })}
+          </Text>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: accents.lime.fill,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
+}));
