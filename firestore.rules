@@ -346,22 +346,24 @@ service cloud.firestore {
       return isTextWithin(post.text, 2000) && (post.text.trim() != '' || post.media.size() > 0);
     }
 
-    function isPhotoOrAbsent(media, index) {
-      return media.size() <= index || isPostMedia(media[index], 'photo');
-    }
-
-    function isPostMedia(reference, kind) {
-      return isMediaReference(reference) && reference.kind == kind;
+    // Rules have no loops and may evaluate 1,000 expressions, of which ten photos take most.
+    // Padding the list with its first photo is cheaper than testing the size before each one.
+    function arePhotos(media) {
+      let first = media[0];
+      let all = media.concat([first, first, first, first, first, first, first, first, first]);
+      return isMediaReference(all[0]) && isMediaReference(all[1]) && isMediaReference(all[2])
+        && isMediaReference(all[3]) && isMediaReference(all[4]) && isMediaReference(all[5])
+        && isMediaReference(all[6]) && isMediaReference(all[7]) && isMediaReference(all[8])
+        && isMediaReference(all[9])
+        && [all[0].kind, all[1].kind, all[2].kind, all[3].kind, all[4].kind, all[5].kind,
+            all[6].kind, all[7].kind, all[8].kind, all[9].kind].hasOnly(['photo']);
     }
 
     function hasPostMedia(media, mediaType) {
-      return media is list && (
-        (mediaType == 'none' && media.size() == 0)
-        || (mediaType == 'video' && media.size() == 1 && isPostMedia(media[0], 'video'))
-        || (mediaType == 'photo' && media.size() <= 10 && isPostMedia(media[0], 'photo')
-          && isPhotoOrAbsent(media, 1) && isPhotoOrAbsent(media, 2) && isPhotoOrAbsent(media, 3)
-          && isPhotoOrAbsent(media, 4) && isPhotoOrAbsent(media, 5) && isPhotoOrAbsent(media, 6)
-          && isPhotoOrAbsent(media, 7) && isPhotoOrAbsent(media, 8) && isPhotoOrAbsent(media, 9)));
+      return (mediaType == 'photo' && media.size() <= 10 && arePhotos(media))
+        || (mediaType == 'none' && media == [])
+        || (mediaType == 'video' && media.size() == 1
+          && isMediaReference(media[0]) && media[0].kind == 'video');
     }
 
     function isNewPost(post) {
