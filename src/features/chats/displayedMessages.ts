@@ -59,3 +59,8 @@ export function getDisplayedStatus(
   if (pending) return pending.status === "failed" ? "failed" : "sending";
   return getMessageStatus(sentAt, peerWatermarks);
 }
+
+/** Whether the message is stored and has content to reply to, react to or report. */
+export function isAnswerable({ content, pending }: DisplayedMessage): boolean {
+  return !pending && (content.kind === "text" || "media" in content);
+}

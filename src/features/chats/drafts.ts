@@ -12,6 +12,10 @@ export const getDrafts = defineSessionSingleton((session) =>
   createPersistedStore(session, "chatDrafts", draftsSchema, { drafts: {} }),
 );
 
+export function getDraft(session: Session, conversationId: string): string {
+  return getDrafts(session).store.getState().drafts[conversationId] ?? "";
+}
+
 export function setDraft(session: Session, conversationId: string, text: string): void {
   const { store, save } = getDrafts(session);
   const drafts = { ...store.getState().drafts, [conversationId]: text.slice(0, MAX_DRAFT_LENGTH) };

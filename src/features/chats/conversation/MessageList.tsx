@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type NativeScrollEvent } from "react-native";
+import { IconButton } from "@/components/ui/IconButton";
+import { spacing } from "@/styles/metrics";
+import { DayDivider, UnreadDivider } from "./Dividers";
+import { MessageRow } from "./MessageRow";
+import { SystemRow } from "./SystemRow";
+import { useThreadActions } from "./threadContext";
+import type { ThreadRow } from "./threadRows";
+import { useMarkRead } from "./useMarkRead";
+
+/** The list follows new messages while it is within this many points of its end. */
+const END_DISTANCE = 160;
+/** With more rows than this after the unread divider, the list opens at the divider. */
+const MAX_VISIBLE_UNREAD_COUNT = 8;
+const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+
+function renderRow({ item }: { item: ThreadRow }) {
+  switch (item.type) {
+    case "day":
+      return <DayDivider time={item.time} />;
+    case "unread":
+      return <UnreadDivider count={item.count} />;
+    case "system":
+      return <SystemRow message={item.message} />;
+    case "message":
+      return <MessageRow {...item.data} />;
+  }
+}
+
+function getRowType(row: ThreadRow): string {
+  return row.type === "message" ? row.data.message.content.kind : row.type;
+}
+
+function findInitialIndex(rows: ThreadRow[]): number | undefined {
+  const index = rows.findIndex((row) => row.type === "unread");
+  return index >= 0 && rows.length - index > MAX_VISIBLE_UNREAD_COUNT ? index : undefined;
+}
+
+interface MessageListProps {
+  listRef: RefObject<FlashListRef<ThreadRow> | null>;
+  rows: ThreadRow[];
+  header: ReactElement;
+  onStartReached(): void;
+}
+
+export function MessageList({ listRef, rows, header, onStartReached }: MessageListProps) {
+  const { t } = useTranslation("chats");
+  const { conversation } = useThreadActions();
+  const [initialIndex] = useState(() => findInitialIndex(rows));
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const hasLoaded = useRef(false);
+  const unreadCount = useMarkRead(conversation.id, isAtEnd);
+
+  const lastRow = rows.at(-1);
+  const sendingKey =
+    lastRow?.type === "message" && lastRow.data.status === "sending" && lastRow.key;
+  useEffect(() => {
+    if (sendingKey) listRef.current?.scrollToEnd();
+  }, [listRef, sendingKey]);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < END_DISTANCE);
+  }
+
+  // The keyboard and a growing input shrink the list, which must not cover its latest message.
+  function handleResize() {
+    if (isAtEnd && hasLoaded.current) listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  return (
+    <View onLayout={handleResize} style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={getRowType}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={CHAT_SCROLLING}
+        ListHeaderComponent={header}
+        onLoad={() => (hasLoaded.current = true)}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {!isAtEnd && (
+        <View style={styles.jumpButton}>
+          <IconButton
+            icon="scrollDown"
+            variant="inverse"
+            label={t("thread.jumpToLatest")}
+            unreadCount={unreadCount}
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+  jumpButton: { position: "absolute", right: spacing.md, bottom: spacing.sm },
+});

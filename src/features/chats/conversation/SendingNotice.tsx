@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { getPartnerId, listPublicKeys, type Conversation } from "@domain/chats/conversation";
+import { SuspensionNotice } from "@/components/people/SuspensionNotice";
+import { Notice } from "@/components/ui/Notice";
+import { useSession } from "@/hooks/contexts";
+import { useShortName } from "../useNames";
+import type { SendRestriction } from "./useSendRestriction";
+
+interface SendingNoticeProps {
+  conversation: Conversation;
+  restriction: SendRestriction | null;
+}
+
+/** Why the user cannot send, or why messages will wait. Renders nothing otherwise. */
+export function SendingNotice({ conversation, restriction }: SendingNoticeProps) {
+  const { t } = useTranslation("chats");
+  const { userId } = useSession();
+  const partnerId = getPartnerId(conversation, userId);
+  const name = useShortName(partnerId ?? userId);
+
+  if (restriction === "suspended") return <SuspensionNotice />;
+  if (restriction)
+    return <Notice hasGutter icon="locked" message={t(`restrictions.${restriction}`)} />;
+  if (!partnerId || listPublicKeys(conversation.deviceKeys, partnerId).length > 0) return null;
+  return <Notice hasGutter icon="device" message={t("composer.noDevice", { name })} />;
+}

@@ -1,0 +1,96 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useMemo, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import type { Conversation } from "@domain/chats/conversation";
+import { OfflineNotice } from "@/components/ui/Notice";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { playSelectionHaptic } from "@/services/haptics";
+import { spacing } from "@/styles/metrics";
+import type { DisplayedMessage } from "../displayedMessages";
+import { EmptyThread } from "./EmptyThread";
+import { HistoryStart } from "./HistoryStart";
+import { MessageComposer } from "./MessageComposer";
+import { MessageList } from "./MessageList";
+import { MessageMenu } from "./MessageMenu";
+import { SendingNotice } from "./SendingNotice";
+import { ThreadContext, type ThreadActions } from "./threadContext";
+import type { ThreadRow } from "./threadRows";
+import { ThreadSkeleton } from "./ThreadSkeleton";
+import { useSendRestriction } from "./useSendRestriction";
+import { useThreadRows } from "./useThreadRows";
+
+/** Everything below a conversation's header. */
+export function ThreadView({ conversation }: { conversation: Conversation }) {
+  const isOnline = useIsOnline();
+  const { rows, isLoaded, hasFullHistory, failureReason, loadOlder } = useThreadRows(conversation);
+  const restriction = useSendRestriction(conversation);
+  const canSend = restriction === null;
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [menuId, setMenuId] = useState<string | null>(null);
+  const [replyTarget, setReplyTarget] = useState<DisplayedMessage | null>(null);
+  const menuRow = rows.find(({ key }) => key === menuId);
+
+  const actions = useMemo<ThreadActions>(
+    () => ({
+      conversation,
+      canSend,
+      openMenu(messageId) {
+        Keyboard.dismiss();
+        playSelectionHaptic();
+        setMenuId(messageId);
+      },
+      startReply(message) {
+        playSelectionHaptic();
+        setReplyTarget(message);
+      },
+      scrollToMessage(messageId) {
+        const index = listRef.current?.props.data?.findIndex(({ key }) => key === messageId) ?? -1;
+        if (index >= 0)
+          void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+      },
+    }),
+    [conversation, canSend],
+  );
+
+  function renderMessages() {
+    const header = (
+      <HistoryStart
+        conversation={conversation}
+        hasFullHistory={hasFullHistory}
+        failureReason={failureReason}
+        onRetry={loadOlder}
+      />
+    );
+    if (!isLoaded) return <ThreadSkeleton />;
+    if (rows.length > 0) {
+      return (
+        <MessageList listRef={listRef} rows={rows} header={header} onStartReached={loadOlder} />
+      );
+    }
+    if (hasFullHistory) return <EmptyThread conversation={conversation} canSend={canSend} />;
+    return isOnline && !failureReason ? <ThreadSkeleton /> : header;
+  }
+
+  return (
+    <ThreadContext value={actions}>
+      <View style={!isOnline && styles.offline}>
+        <OfflineNotice />
+      </View>
+      <View style={styles.messages}>{renderMessages()}</View>
+      <SendingNotice conversation={conversation} restriction={restriction} />
+      {canSend && (
+        <MessageComposer
+          conversation={conversation}
+          replyTarget={replyTarget}
+          onClearReply={() => setReplyTarget(null)}
+        />
+      )}
+      <MessageMenu
+        row={menuRow?.type === "message" ? menuRow.data : undefined}
+        onClose={() => setMenuId(null)}
+      />
+    </ThreadContext>
+  );
+}
+
+const styles = StyleSheet.create({ offline: { paddingTop: spacing.sm }, messages: { flex: 1 } });

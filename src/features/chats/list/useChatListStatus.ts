@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { useStore } from "zustand";
+import { useSession } from "@/hooks/contexts";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { reloadChats } from "../chatEngine";
+import { getConversationList } from "../conversations";
+import { getMessageSync } from "../messageSync";
+
+export function useChatListStatus() {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const listStatus = useStore(getConversationList(session).statusStore);
+  const syncStatus = useStore(getMessageSync(session).statusStore);
+  const [wasPulled, setWasPulled] = useState(false);
+
+  const failureReason = listStatus.failureReason ?? syncStatus.failureReason;
+  const isSyncing = isOnline && failureReason === null && !syncStatus.isCaughtUp;
+  if (wasPulled && !isSyncing) setWasPulled(false);
+
+  function refreshChats(): void {
+    reloadChats(session);
+    setWasPulled(true);
+  }
+
+  return { isOnline, failureReason, isSyncing, isRefreshing: wasPulled, refreshChats };
+}
