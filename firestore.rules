@@ -85,14 +85,15 @@ service cloud.firestore {
     // ---- Media ----
 
     // A reference to the requester's own upload (domain/media/mediaReference.ts). A post holds ten,
-    // and a request may evaluate only 1,000 expressions, so one pattern checks every value's form.
+    // and a request may evaluate only 1,000 expressions, so one pattern checks most values' form.
     function isMediaReference(value) {
       return value.size() == 9
-        && value.partCount is int && value.width is int && value.height is int
-        && !(value.durationSec is string)
+        && (value.partCount + value.width + value.height) is int
+        && value.placeholder != 'null'
+        && (value.durationSec == null || (value.durationSec >= 0 && value.durationSec <= 999))
         && [value.key, value.kind, value.decryptionKey, value.mimeType, value.partCount,
-            value.width, value.height, value.durationSec, value.placeholder].join(' ')
-          .matches(request.auth.uid + '/[A-Za-z0-9-]{20} (photo|video|voice) [A-Za-z0-9+/]{43}= (image/jpeg|video/mp4|audio/(mp4|mpeg|wav|webm)) ([1-9]|[12][0-9]|3[0-2]) [0-9]{1,4} [0-9]{1,4} (null|[0-9]{1,3}([.][0-9]+)?) (null|L[!-~]{27})');
+            value.width, value.height, value.placeholder].join(' ')
+          .matches(request.auth.uid + '/[A-Za-z0-9-]{20} (photo|video|voice) [A-Za-z0-9+/]{43}= (image/jpeg|video/mp4|audio/(mp4|mpeg|wav|webm)) ([1-9]|[12][0-9]|3[0-2]) [0-9]{1,4} [0-9]{1,4} (null|L[\\w#$%*+,.:;=?@\\[\\]^{|}~-]{27})');
     }
 
     // ---- Accounts ----
@@ -304,7 +305,7 @@ service cloud.firestore {
     }
 
     match /accounts/{userId}/chatSettings/{conversationId} {
-      allow read, delete: if isOwner(userId);
+      allow read: if isOwner(userId);
       allow create, update: if isOwner(userId)
         && isConversationMember(conversationId)
         && hasExactFields(request.resource.data, ['isMuted', 'isPinned'])
