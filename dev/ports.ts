@@ -12,7 +12,7 @@ export const BASE_PORTS = {
   auth: 9099,
   firestoreWebSocket: 9150,
   standIns: 9199,
-  inspector: 9229,
+  inspector: 9231,
   eventarc: 9299,
   tasks: 9499,
 };
