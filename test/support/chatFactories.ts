@@ -1,8 +1,14 @@
+import { Timestamp } from "firebase-admin/firestore";
 import type { Conversation } from "@domain/chats/conversation";
-import { messageSchema, type Message } from "@domain/chats/message";
+import { getMessagePath, messageSchema, type Message } from "@domain/chats/message";
 import { parseDocument } from "@domain/documents";
+import { SECOND_MS } from "@domain/time";
 import type { Identity } from "@/services/session/identity";
-import { writeConversation, type ConversationFields } from "../../dev/seed/chatWriters";
+import {
+  createMessageFields,
+  writeConversation,
+  type ConversationFields,
+} from "../../dev/seed/chatWriters";
 import { firestore } from "../../functions/src/core/firebase";
 import { createTestCampus } from "./factories";
 
@@ -31,4 +37,34 @@ export async function listStoredMessages(conversationId: string): Promise<Messag
   const messages = firestore.collection(`conversations/${conversationId}/messages`);
   const snapshot = await messages.orderBy("sentAt").get();
   return snapshot.docs.map((document) => parseDocument(messageSchema, document));
+}
+
+/** Stores the texts "Message 0", "Message 1" and so on, `intervalMs` apart and ending now. */
+export async function createTestHistory(
+  conversation: Conversation,
+  sender: Identity,
+  messageCount: number,
+  intervalMs = SECOND_MS,
+): Promise<void> {
+  const writer = firestore.bulkWriter({ throttling: false });
+  const startTime = Date.now() - messageCount * intervalMs;
+  for (let index = 0; index < messageCount; index += 1) {
+    const id = `m${String(index).padStart(6, "0")}`;
+    const time = Timestamp.fromMillis(startTime + index * intervalMs);
+    const fields = createMessageFields(conversation, sender, id, {
+      kind: "text",
+      text: `Message ${index}`,
+    });
+    void writer.set(firestore.doc(getMessagePath(conversation.id, id)), {
+      ...fields,
+      sentAt: time,
+      updatedAt: time,
+    });
+  }
+  await writer.close();
+}
+
+/** The user on a device that was linked before any backdated message. */
+export function withEarlyLink<User extends Identity>(user: User): User {
+  return { ...user, linkedAt: 0 };
 }

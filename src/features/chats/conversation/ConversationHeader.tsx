@@ -21,7 +21,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const styles = useStyles();
   const navigation = useNavigation();
   const { userId } = useSession();
-  const { id: conversationId, planId, memberIds, isLocked } = conversation;
+  const { id: conversationId, memberIds, isLocked } = conversation;
   const partnerId = getPartnerId(conversation, userId);
   const title = useConversationTitle(conversation);
   const isTyping = useIsPartnerTyping(conversationId, partnerId);
@@ -30,8 +30,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
 
   function openDetails() {
     Keyboard.dismiss();
-    if (planId) navigation.navigate("PlanDetail", { planId }, { pop: true });
-    else if (partnerId) setIsMenuOpen(true);
+    if (partnerId) setIsMenuOpen(true);
     else navigation.navigate("GroupInfo", { conversationId });
   }
 

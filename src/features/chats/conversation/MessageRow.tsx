@@ -27,7 +27,11 @@ export const MessageRow = memo(function MessageRow(row: MessageRowData) {
   useReceiptListener(conversation.id, row.isLatestOwn ? status : null);
 
   return (
-    <SwipeToReply isEnabled={canSend && isAnswerable(message)} onReply={handleReply}>
+    <SwipeToReply
+      testId={`reply-${id}`}
+      isEnabled={canSend && isAnswerable(message)}
+      onReply={handleReply}
+    >
       <View style={[styles.row, isOwn && styles.ownRow, startsCluster && styles.clusterStart]}>
         {showsSender && (
           <View style={styles.avatar}>

@@ -15,16 +15,18 @@ const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 72;
 
 interface SwipeToReplyProps {
+  testId: string;
   isEnabled: boolean;
   onReply(): void;
   children: ReactNode;
 }
 
-export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps) {
+export function SwipeToReply({ testId, isEnabled, onReply, children }: SwipeToReplyProps) {
   const distance = useSharedValue(0);
   const gesture = useMemo(
     () =>
       Gesture.Pan()
+        .withTestId(testId)
         .enabled(isEnabled)
         .activeOffsetX(spacing.gutter)
         .failOffsetY([-spacing.md, spacing.md])
@@ -35,7 +37,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
           if (isCompleted && translationX >= REPLY_DISTANCE) scheduleOnRN(onReply);
           distance.set(withTiming(0));
         }),
-    [isEnabled, onReply, distance],
+    [testId, isEnabled, onReply, distance],
   );
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: distance.get() }] }));
   const hintStyle = useAnimatedStyle(() => ({ opacity: distance.get() / REPLY_DISTANCE }));

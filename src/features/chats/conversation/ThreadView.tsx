@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import type { Conversation } from "@domain/chats/conversation";
 import { OfflineNotice } from "@/components/ui/Notice";
+import { SafetyNumberWarning } from "@/features/groups/SafetyNumberWarning";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { playSelectionHaptic } from "@/services/haptics";
 import { spacing } from "@/styles/metrics";
@@ -77,6 +78,7 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
         <OfflineNotice />
       </View>
       <View style={styles.messages}>{renderMessages()}</View>
+      <SafetyNumberWarning conversation={conversation} />
       <SendingNotice conversation={conversation} restriction={restriction} />
       {canSend && (
         <MessageComposer
