@@ -5,8 +5,9 @@ import { MAX_PHOTO_COUNT } from "@domain/feed/post";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import type { PickOptions } from "@/services/media/MediaServices";
+import { accents } from "@/styles/colors";
 import { spacing } from "@/styles/metrics";
-import { createThemedStyles } from "@/styles/theme";
+import { createThemedStyles, useTheme } from "@/styles/theme";
 import type { Draft } from "./draft";
 
 interface ComposerToolbarProps {
@@ -24,6 +25,7 @@ export function ComposerToolbar({
 }: ComposerToolbarProps) {
   const { t } = useTranslation("feed");
   const styles = useStyles();
+  const { colors } = useTheme();
   const allowsVideo = draft.media.length === 0;
   const maxCount = draft.media[0]?.kind === "video" ? 0 : MAX_PHOTO_COUNT - draft.media.length;
 
@@ -55,6 +57,8 @@ export function ComposerToolbar({
         aria-label={t("composer.story")}
         value={draft.isStory}
         onValueChange={onChangeIsStory}
+        thumbColor={colors.white}
+        trackColor={{ true: accents.violet.fill, false: colors.onSurfaceCaption }}
       />
     </View>
   );

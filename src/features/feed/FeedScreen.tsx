@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
 import { Screen, useTabBarInset } from "@/components/ui/Screen";
+import { refreshStories } from "@/features/stories/stories";
 import { StoriesBar } from "@/features/stories/StoriesBar";
 import { useSession } from "@/hooks/contexts";
 import { useEntryList } from "@/hooks/useEntryList";
@@ -44,6 +45,11 @@ export function FeedScreen() {
     [session],
   );
 
+  function handleRefresh() {
+    feed.refresh();
+    refreshStories(session);
+  }
+
   function handleNewPosts() {
     listRef.current?.scrollToTop();
     showNewPosts();
@@ -61,7 +67,7 @@ export function FeedScreen() {
           list={list}
           posts={shownPosts}
           refreshing={feed.isRefreshing}
-          onRefresh={feed.refresh}
+          onRefresh={handleRefresh}
           maintainVisibleContentPosition={KEEP_POSITION}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={FeedListHeader}
@@ -89,9 +95,7 @@ export function FeedScreen() {
 function FeedListHeader() {
   return (
     <>
-      <View style={styles.stories}>
-        <StoriesBar />
-      </View>
+      <StoriesBar />
       <PendingPosts />
     </>
   );
@@ -114,6 +118,5 @@ function EmptyFeed() {
 
 const styles = StyleSheet.create({
   listArea: { flex: 1 },
-  stories: { marginBottom: spacing.sm },
   newPosts: { position: "absolute", top: spacing.sm, alignSelf: "center" },
 });

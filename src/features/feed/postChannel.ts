@@ -1,6 +1,6 @@
 import { doc, serverTimestamp } from "firebase/firestore";
 import { z } from "zod";
-import { createPostFields, type Post } from "@domain/feed/post";
+import { createPostFields } from "@domain/feed/post";
 import { mediaReferenceSchema } from "@domain/media/mediaReference";
 import { audienceSchema } from "@domain/schemas";
 import { createId } from "@/services/crypto/createId";
@@ -20,13 +20,6 @@ const pendingPostSchema = z.object({
   uploaded: z.array(mediaReferenceSchema),
 });
 export type PendingPost = z.infer<typeof pendingPostSchema>;
-
-const getPublishListeners = defineSessionSingleton(() => new Set<(post: Post) => void>());
-
-/** Calls `listener` with each post and story that this device publishes, before it has an entry. */
-export function onPostPublished(session: Session, listener: (post: Post) => void): void {
-  getPublishListeners(session).add(listener);
-}
 
 async function uploadRemainingMedia(
   session: Session,
@@ -65,7 +58,6 @@ export const getPostChannel = defineSessionSingleton((session) =>
 
       const post = { ...fields, id, createdAt: Date.now(), likesCountedAt: 0 };
       if (!post.isStory) getFeedList(session).insertItem(post, post.createdAt);
-      getPublishListeners(session).forEach((listener) => listener(post));
     },
   }),
 );

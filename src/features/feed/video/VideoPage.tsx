@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSharedValue } from "react-native-reanimated";
 import type { Post } from "@domain/feed/post";
+import { ProgressTrack } from "@/components/media/ProgressTrack";
 import { VideoPlayer } from "@/components/media/VideoPlayer";
 import { Icon } from "@/components/ui/Icon";
 import { useBottomInset } from "@/components/ui/Screen";
@@ -28,13 +29,12 @@ interface VideoPageProps {
 /** One screen of the video viewer. A tap pauses it. */
 export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
   const { post, height, isVisible, isMuted } = props;
-  const { t } = useTranslation("feed");
+  const { t } = useTranslation("media");
   const styles = useStyles();
   const navigation = useNavigation();
   const paddingBottom = useBottomInset();
   const [isPaused, setIsPaused] = useState(false);
   const progress = useSharedValue(0);
-  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   useLiveItem(getFeedList(useSession()), post.id);
   if (isPaused && !isVisible) setIsPaused(false);
 
@@ -46,7 +46,7 @@ export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
     <View aria-hidden={!isVisible} style={[styles.page, { height }]}>
       <Pressable
         role="button"
-        aria-label={t(isPaused ? "video.play" : "video.pause")}
+        aria-label={t(isPaused ? "viewer.play" : "viewer.pause")}
         onPress={() => setIsPaused(!isPaused)}
         style={[StyleSheet.absoluteFill, styles.centered]}
       >
@@ -74,7 +74,7 @@ export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
         </View>
         <PostText text={post.text} ground="media" onOpen={openPost} />
         <View style={styles.track}>
-          <Animated.View style={[styles.progress, progressStyle]} />
+          <ProgressTrack progress={progress} />
         </View>
       </Scrim>
     </View>
@@ -98,11 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 * spacing.xxl },
   authorRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
-  track: {
-    height: 3,
-    overflow: "hidden",
-    borderRadius: radii.full,
-    backgroundColor: colors.mediaTrack,
-  },
-  progress: { flex: 1, transformOrigin: "left", backgroundColor: colors.onMedia },
+  track: { flexDirection: "row" },
 }));

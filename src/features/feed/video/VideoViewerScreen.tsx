@@ -1,17 +1,14 @@
-import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Post } from "@domain/feed/post";
+import { MediaScreen } from "@/components/media/MediaScreen";
+import { SoundButton } from "@/components/media/PlaybackButtons";
 import { BackButton } from "@/components/ui/Header";
-import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/hooks/contexts";
 import { useEntryList } from "@/hooks/useEntryList";
 import type { ScreenProps } from "@/navigation/routes";
-import { darkColors } from "@/styles/colors";
 import { spacing } from "@/styles/metrics";
 import { getFeedList } from "../postLists";
 import { PostLoader } from "../PostLoader";
@@ -24,16 +21,18 @@ const MAX_SEARCHED_POST_COUNT = 100;
 export function VideoViewerScreen({ route }: ScreenProps<"VideoViewer">) {
   return (
     <PostLoader postId={route.params.postId}>
-      {(post) => <VideoPager firstPost={post} />}
+      {(post) => (
+        <MediaScreen>
+          <VideoPager firstPost={post} />
+        </MediaScreen>
+      )}
     </PostLoader>
   );
 }
 
 /** The opened video, then the feed's older videos. */
 function VideoPager({ firstPost }: { firstPost: Post }) {
-  const { t } = useTranslation("feed");
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { items = [], loadMore } = useEntryList(getFeedList(useSession()));
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [isMuted, setIsMuted] = useState(false);
@@ -52,8 +51,7 @@ function VideoPager({ firstPost }: { firstPost: Post }) {
   }, [isOnLastVideo, items.length, loadMore]);
 
   return (
-    <View style={styles.screen} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {isFocused && <StatusBar style="light" />}
+    <View style={styles.pager} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <FlashList
         {...listProps}
         data={videoPosts}
@@ -73,19 +71,14 @@ function VideoPager({ firstPost }: { firstPost: Post }) {
       />
       <View style={[styles.controls, { top: top + spacing.sm }]}>
         <BackButton icon="close" variant="media" />
-        <IconButton
-          icon={isMuted ? "soundOff" : "soundOn"}
-          label={t(isMuted ? "video.unmute" : "video.mute")}
-          variant="media"
-          onPress={() => setIsMuted(!isMuted)}
-        />
+        <SoundButton isMuted={isMuted} onMutedChange={setIsMuted} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkColors.mediaBackground },
+  pager: { flex: 1 },
   controls: {
     position: "absolute",
     left: spacing.gutter,

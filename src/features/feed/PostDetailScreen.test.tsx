@@ -1,0 +1,74 @@
+import { waitFor } from "@testing-library/react-native";
+import { firestore } from "../../../functions/src/core/firebase";
+import { createTestCampus, suspendTestUser } from "../../../test/support/factories";
+import { createTestComment, createTestPost } from "../../../test/support/feedFactories";
+import { renderApp } from "../../../test/support/renderApp";
+
+/** Opens a post by Maya, with one comment by Tomás, as `viewerName`. */
+async function openCommentedPost(viewerName: "maya" | "priya") {
+  const campus = await createTestCampus();
+  const post = await createTestPost(campus.maya);
+  const comment = await createTestComment(campus.tomas, post.id);
+  const app = await renderApp(campus[viewerName]);
+  await app.press(post.text);
+  await app.findByText(comment.text);
+  return { ...campus, app, post, comment };
+}
+
+it("shows a comment written offline as sending, and posts it once after reconnecting", async () => {
+  const { app } = await openCommentedPost("priya");
+  app.setOnline(false);
+
+  await app.type("Add a comment", "Save me a seat");
+  await app.press("Send");
+  await app.findByText("Sending");
+  app.setOnline(true);
+
+  await app.findByRole("button", { name: "2 comments" });
+  await waitFor(() => expect(app.queryByText("Sending")).not.toBeOnTheScreen());
+  expect(app.getAllByText("Save me a seat")).toHaveLength(1);
+});
+
+it("refuses a comment of 501 characters and names the limit", async () => {
+  const { app } = await openCommentedPost("priya");
+
+  await app.type("Add a comment", "a".repeat(501));
+
+  expect(app.getByText("Use 500 characters or fewer.")).toBeVisible();
+  expect(app.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+it("lets the post's author delete a classmate's comment", async () => {
+  const { app, comment } = await openCommentedPost("maya");
+
+  await app.press("Comment options");
+  await app.press("Delete comment");
+  await app.press("Delete");
+
+  await waitFor(() => expect(app.queryByText(comment.text)).not.toBeOnTheScreen());
+});
+
+it("offers anyone else Report and not Delete", async () => {
+  const { app } = await openCommentedPost("priya");
+
+  await app.press("Comment options");
+
+  await app.findByRole("button", { name: "Report" });
+  expect(app.queryByText("Delete comment")).not.toBeOnTheScreen();
+});
+
+it("removes the input when the account is suspended", async () => {
+  const { app, priya } = await openCommentedPost("priya");
+
+  await suspendTestUser(priya);
+
+  await waitFor(() => expect(app.queryByLabelText("Add a comment")).not.toBeOnTheScreen());
+});
+
+it("says that the post is unavailable once it is hidden", async () => {
+  const { app, post } = await openCommentedPost("priya");
+
+  await firestore.doc(`posts/${post.id}`).update({ hidden: true });
+
+  expect(await app.findByText("This post isn't available")).toBeVisible();
+});
