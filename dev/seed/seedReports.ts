@@ -2,14 +2,18 @@ import { Timestamp } from "firebase-admin/firestore";
 import { createCommentFields } from "@domain/feed/comment";
 import { createPostFields } from "@domain/feed/post";
 import type { ReportTarget } from "@domain/moderation/report";
-import { HOUR_MS, MINUTE_MS } from "@domain/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/time";
 import { firestore } from "../../functions/src/core/firebase";
 import { writeConversation, writeMessage } from "./chatWriters";
 import { readContentKey, writeReport } from "./reportWriter";
 import { uploadSeedPicture } from "./seedMedia";
-import { getSeededIdentity } from "./students";
+import { getSeededIdentity, MODERATOR_HANDLE, NORTHFIELD, STUDENTS } from "./students";
 
 const POST_ID = "reported-essay-advert";
+
+function getDisplayName(handle: string): string {
+  return STUDENTS.find((student) => student.handle === handle)?.displayName ?? handle;
+}
 
 /** Its three reports hide it. */
 async function seedReportedPost(now: number): Promise<void> {
@@ -68,9 +72,34 @@ async function seedReportedMessage(now: number): Promise<void> {
   });
 }
 
+async function seedDecisions(now: number): Promise<void> {
+  const decisions = [
+    ["dismiss", "plan", "noah", "other", 1],
+    ["hide", "post", "dev", "spam", 2],
+    ["suspendForWeek", "comment", "felix", "harassment", 20],
+  ] as const;
+  for (const [decision, targetType, authorId, reason, ageInDays] of decisions) {
+    await firestore.doc(`moderationActions/seeded-${decision}`).set({
+      universityId: NORTHFIELD.id,
+      decision,
+      targetType,
+      targetId: `deleted-${targetType}`,
+      parentId: "",
+      moderatorId: MODERATOR_HANDLE,
+      moderatorName: getDisplayName(MODERATOR_HANDLE),
+      authorId,
+      authorName: getDisplayName(authorId),
+      reason,
+      reportCount: 1,
+      createdAt: Timestamp.fromMillis(now - ageInDays * DAY_MS),
+    });
+  }
+}
+
 export async function seedReports(now: number): Promise<void> {
   await seedReportedPost(now);
   await Promise.all([
+    seedDecisions(now),
     seedReportedComment(now),
     seedReportedMessage(now),
     writeReport(

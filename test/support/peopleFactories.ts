@@ -2,17 +2,8 @@ import { getPairId } from "@domain/friends/relationship";
 import type { ReportTarget } from "@domain/moderation/report";
 import type { Identity } from "@/services/session/identity";
 import { firestore } from "../../functions/src/core/firebase";
-import {
-  createTestBlock,
-  createTestCampus,
-  createTestDevice,
-  createTestFriendship,
-  createTestUniversity,
-  createTestUser,
-  revokeTestDevice,
-  suspendTestUser,
-  type TestUser,
-} from "./factories";
+import { createAudienceCampus } from "./audienceCampus";
+import { createTestCampus, createTestDevice, createTestUser, revokeTestDevice } from "./factories";
 
 export { readContentKey, writeReport as createTestReport } from "../../dev/seed/reportWriter";
 
@@ -55,31 +46,14 @@ export function createTarget(
   return { targetType, targetId, parentId };
 }
 
-/** A new user of every kind that a rule tells apart, relative to `owner`. */
+/** A user of every kind that a rule tells apart. `revokedDevice` is one of the owner's own. */
 export async function createRequesters() {
-  const university = await createTestUniversity();
-  const createStudent = () => createTestUser(university);
-  const moderatorAccount = { account: { role: "moderator" } };
-  const [owner, friend, classmate, blocked, blocker, suspended, moderator, otherUniversity] =
-    await Promise.all([
-      createStudent(),
-      createStudent(),
-      createStudent(),
-      createStudent(),
-      createStudent(),
-      createStudent(),
-      createTestUser(university, moderatorAccount),
-      // A moderator, which gives no right at this university.
-      createTestUser(await createTestUniversity(), moderatorAccount),
-    ]);
+  const { users } = await createAudienceCampus();
+  const { author: owner, friend, classmate, blocked, blocker, suspended, moderator } = users;
   const revokedDevice = await createTestDevice(owner);
-  await Promise.all([
-    createTestFriendship(owner, friend),
-    createTestBlock(owner, blocked),
-    createTestBlock(blocker, owner),
-    suspendTestUser(suspended),
-    revokeTestDevice(revokedDevice),
-  ]);
+  await revokeTestDevice(revokedDevice);
+  // The role gives no right at another university.
+  await firestore.doc(`accounts/${users.outsider.userId}`).update({ role: "moderator" });
   return {
     owner,
     friend,
@@ -88,10 +62,10 @@ export async function createRequesters() {
     blocker,
     suspended,
     moderator,
-    otherUniversity,
+    otherUniversity: users.outsider,
     revokedDevice,
     signedOut: null,
-  } satisfies Record<string, TestUser | null>;
+  };
 }
 
 export type Requesters = Awaited<ReturnType<typeof createRequesters>>;

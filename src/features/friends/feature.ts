@@ -13,9 +13,9 @@ export type FriendRoutes = {
 
 export const friendsFeature: Feature<keyof FriendRoutes> = {
   screens: {
-    PeopleSearch: { component: PeopleSearchScreen },
+    PeopleSearch: { component: PeopleSearchScreen, path: "search" },
     Friends: { component: FriendsScreen, path: "friends" },
-    BlockedUsers: { component: BlockedUsersScreen },
+    BlockedUsers: { component: BlockedUsersScreen, path: "blocked" },
   },
   start(session) {
     getFriendIdStore(session);

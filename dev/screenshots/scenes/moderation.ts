@@ -1,0 +1,70 @@
+import { firestore } from "../../../functions/src/core/firebase";
+import { deleteMatchingDocuments } from "../../../functions/src/core/deleteMatchingDocuments";
+import type { Scene } from "../scene";
+
+export const scenes: Scene[] = [
+  {
+    name: "moderation-queue",
+    login: "ruth",
+    path: "/moderation",
+    async play({ capture, page, press, waitForText, t }) {
+      await waitForText(t("moderation:queue.autoHidden"));
+      await capture("full");
+      await page.getByText("The drums", { exact: false }).scrollIntoViewIfNeeded();
+      await capture("scrolled");
+      await press(t("moderation:queue.takeAction"));
+      await capture("actions");
+      await press(new RegExp(`^${t("moderation:decisions.suspendForWeek.label")}`));
+      await capture("confirm");
+      await press(t("actions.cancel"));
+      await press(t("moderation:queue.history"));
+      await waitForText(/Ruth Adeyemi/);
+      await capture("history");
+    },
+  },
+  {
+    name: "moderation-empty",
+    login: "marcus",
+    path: "/moderation",
+    async play({ capture, waitForText, t }) {
+      await waitForText(t("moderation:queue.forbidden.title"));
+      await capture("forbidden");
+      const account = firestore.doc("accounts/marcus");
+      await account.update({ role: "moderator" });
+      await waitForText(t("moderation:queue.empty.title"));
+      await capture("clear").finally(() => account.update({ role: "member" }));
+    },
+  },
+  {
+    name: "report",
+    login: "elena",
+    path: "/people/marcus",
+    async play({ capture, press, waitForText, t }) {
+      await press(t("actions.more"));
+      await press(t("actions.report"));
+      await press(new RegExp(`^${t("moderation:reasons.harassment.title")}`));
+      await capture("form");
+      await press(t("moderation:report.submit"));
+      await waitForText(t("moderation:report.sent.title"));
+      await capture("sent");
+      for (const path of ["reports", "reportEvidence"]) {
+        await deleteMatchingDocuments(
+          firestore.collection(path).where("universityId", "==", "lakeside"),
+        );
+      }
+    },
+  },
+  {
+    name: "report-message",
+    login: "ines",
+    path: "/chats/felix_ines",
+    async play({ capture, press, waitForText, t }) {
+      await waitForText(/in my film/);
+      await press(/\d:\d\d/);
+      await press(t("actions.report"));
+      await press(t("moderation:report.submit"));
+      await waitForText(t("moderation:report.reasonRequired"));
+      await capture("invalid");
+    },
+  },
+];

@@ -1,0 +1,123 @@
+import { Timestamp } from "firebase-admin/firestore";
+import { DAY_MS } from "@domain/time";
+import { firestore } from "../../../functions/src/core/firebase";
+import type { Scene } from "../scene";
+
+export const scenes: Scene[] = [
+  {
+    name: "profile-own",
+    login: "maya",
+    path: "/profile",
+    async play({ capture, page, press, setOnline, waitForText, t }) {
+      await waitForText("climb.example");
+      await capture("full");
+      await press(t("people:profile.edit"));
+      await capture("edit");
+      await press(t("people:picture.avatar.change"));
+      await capture("edit-picture");
+      await page.mouse.click(160, 40);
+      await page
+        .getByLabel(t("people:edit.link", { number: 2 }), { exact: true })
+        .fill("http://a.example");
+      await setOnline(false);
+      await press(t("actions.save"));
+      await waitForText(t("people:edit.notHttps"));
+      await capture("edit-invalid");
+    },
+  },
+  {
+    name: "profile-new",
+    login: "finn",
+    path: "/profile",
+    async play({ capture, press, waitForText, t }) {
+      await waitForText(t("feed:grid.emptyTitle"));
+      await capture("empty");
+      const account = firestore.doc("accounts/finn");
+      const suspendedUntil = Timestamp.fromMillis(Date.now() + 7 * DAY_MS);
+      await account.update({ status: "suspended", suspendedUntil, suspensionReason: "spam" });
+      await capture("suspended").finally(() =>
+        account.update({ status: "active", suspendedUntil: null, suspensionReason: null }),
+      );
+      await press(new RegExp(`^${t("people:profile.stats.friends")}:`));
+      await waitForText(t("people:friends.empty.title"));
+      await capture("friends");
+      await press(t("people:search.title"));
+      await waitForText(t("people:search.prompt.title"));
+      await capture("search");
+    },
+  },
+  {
+    name: "friends",
+    login: "maya",
+    path: "/friends",
+    async play({ capture, page, press, setOnline, waitForText, t }) {
+      await waitForText("Zara Ahmed");
+      await capture("full");
+      await press(/^Zara Ahmed/);
+      await waitForText(t("people:friends.decline"));
+      await capture("request");
+      await press(t("actions.back"));
+      await press(t("people:search.title"));
+      const field = page.getByLabel(t("people:search.label"));
+      await page.route("**/searchUsers", () => {}, { times: 1 });
+      await field.fill("o");
+      await capture("search-loading");
+      await field.fill("n");
+      await waitForText("Noah Williams");
+      await capture("search-results");
+      await page.route("**/searchUsers", (route) => route.abort());
+      await field.fill("ort");
+      await waitForText(t("actions.retry"));
+      await capture("search-error");
+      await setOnline(false);
+      await field.fill("orte");
+      await capture("search-offline");
+    },
+  },
+  {
+    name: "profile-other",
+    login: "finn",
+    path: "/people/priya",
+    async play({ capture, page, press, waitForText, t }) {
+      await waitForText("priyabuilds.example");
+      await capture("full");
+      await press(t("actions.more"));
+      await capture("menu");
+      await press(t("people:blocks.block"));
+      await capture("block-dialog");
+      await press(t("people:blocks.block"));
+      await waitForText(t("people:blocks.profile.message"));
+      await capture("blocked");
+      await page.goto("/blocked");
+      await waitForText("@priya");
+      await capture("blocked-list");
+      await press(t("people:blocks.unblock"));
+      await waitForText(t("people:blocks.empty.title"));
+      await capture("blocked-list-empty");
+    },
+  },
+  {
+    name: "profile-locked",
+    login: "maya",
+    path: "/people/ines",
+    async play({ capture, page, waitForText, t }) {
+      await waitForText(t("people:profile.locked.friends.title"));
+      await capture("friends-only");
+      await page.goto("/people/nobody");
+      await waitForText(t("people:profile.notFound.title"));
+      await capture("not-found");
+    },
+  },
+  {
+    name: "profile-offline",
+    login: "maya",
+    path: "/friends",
+    async play({ capture, page, press, setOnline, waitForText, t }) {
+      await waitForText("Zara Ahmed");
+      await setOnline(false);
+      await capture("friends");
+      await press(/^Zara Ahmed/);
+      await capture("uncached");
+    },
+  },
+];
