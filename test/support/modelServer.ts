@@ -39,7 +39,7 @@ function streamCompletion(
 }
 
 /** A loopback server that speaks the chat-completions and audio-transcriptions protocol. */
-export async function startModelServer(behavior: ModelBehavior) {
+export async function serveModel(behavior: ModelBehavior) {
   const requests: ModelRequest[] = [];
   const server = express()
     .use(
@@ -67,7 +67,18 @@ export async function startModelServer(behavior: ModelBehavior) {
     })
     .listen(0, LOOPBACK_HOST);
   await once(server, "listening");
-  addCleanup(() => server.close().closeAllConnections());
   const { port } = server.address() as AddressInfo;
-  return { baseUrl: `http://${LOOPBACK_HOST}:${port}/v1`, apiKey: "test-key", requests };
+  return {
+    baseUrl: `http://${LOOPBACK_HOST}:${port}/v1`,
+    apiKey: "test-key",
+    requests,
+    close: () => server.close().closeAllConnections(),
+  };
+}
+
+/** `serveModel` for the length of the current test. */
+export async function startModelServer(behavior: ModelBehavior) {
+  const { close, ...server } = await serveModel(behavior);
+  addCleanup(close);
+  return server;
 }
