@@ -18,6 +18,8 @@ const CHAT_OUTCOMES = {
 } as const satisfies Record<CallOutcome, string>;
 
 export const calls = firestore.collection("calls");
+/** `latestCalls/{conversationId}` holds the `callId` of the conversation's latest call. */
+export const latestCalls = firestore.collection("latestCalls");
 
 export function getCallExpiry(call: Call): Timestamp {
   return Timestamp.fromMillis(call.startedAt + CALL_RETENTION_MS);

@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { firestore } from "../core/firebase";
-import { queryCallsOf } from "./callDocuments";
+import { latestCalls, queryCallsOf } from "./callDocuments";
 import { leaveOtherCalls } from "./participation";
 
 /** Deletes the user's calls with their signals. A group call that is still going on loses the id. */
@@ -9,9 +9,12 @@ export async function purgeCallsData(userId: string): Promise<void> {
   const snapshot = await queryCallsOf(userId).get();
   const removal = FieldValue.arrayRemove(userId);
   for (const call of snapshot.docs) {
-    const isOver = call.get("outcome") !== null;
-    await (isOver
-      ? firestore.recursiveDelete(call.ref)
-      : call.ref.update({ memberIds: removal, ringingIds: removal }));
+    if (call.get("outcome") === null) {
+      await call.ref.update({ memberIds: removal, ringingIds: removal });
+      continue;
+    }
+    const pointer = await latestCalls.doc(call.get("conversationId")).get();
+    if (pointer.get("callId") === call.id) await pointer.ref.delete();
+    await firestore.recursiveDelete(call.ref);
   }
 }

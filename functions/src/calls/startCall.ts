@@ -18,6 +18,7 @@ import {
   calls,
   findCall,
   getCallExpiry,
+  latestCalls,
   listActiveCalls,
   queryCallsOf,
   saveCall,
@@ -81,7 +82,7 @@ export async function startCall(
   const newCall = await createCall(access, kind, caller, now);
 
   // Simultaneous callers conflict on this document, so the later one finds the earlier one's call.
-  const latestCallPointer = firestore.doc(`latestCalls/${conversationId}`);
+  const latestCallPointer = latestCalls.doc(conversationId);
   const { callId, previousCallId } = await firestore.runTransaction(async (transaction) => {
     const latestCallId: string | undefined = (await transaction.get(latestCallPointer)).get(
       "callId",

@@ -28,11 +28,15 @@ export async function filterRecipientIds(
   return unmutedIds.filter((userId) => !blockedIds.has(userId));
 }
 
+export function getNotificationId(userId: string, event: Pick<NotificationEvent, "id" | "type">) {
+  return `${userId}_${event.type}_${event.id}`;
+}
+
 /** Resolves to false when the user already has this event. */
 async function storeNotification(event: NotificationEvent, userId: string): Promise<boolean> {
-  const { id, type, targetId, actorId, subject } = event;
+  const { type, targetId, actorId, subject } = event;
   try {
-    await firestore.doc(`notifications/${userId}_${type}_${id}`).create({
+    await firestore.doc(`notifications/${getNotificationId(userId, event)}`).create({
       userId,
       type,
       targetId,

@@ -3,7 +3,7 @@ import { createFakeCallMedia } from "../../../test/fakes/callMedia";
 import { createTestCall, readLatestCall } from "../../../test/support/callFactories";
 import { createTestDirectChat, createTestGroup } from "../../../test/support/chatFactories";
 import { openTestSession } from "../../../test/support/clients";
-import { createTestCampus } from "../../../test/support/factories";
+import { createTestCampus, createTestDevice } from "../../../test/support/factories";
 import { waitUntil } from "../../../test/support/waitUntil";
 import { enterCall } from "./activeCall";
 import { openSignalChannel } from "./signalChannel";
@@ -63,6 +63,17 @@ it("ends the call on the server when it is hung up before the server has answere
   await waitUntil(() => expect(caller.getView().controls).not.toBeNull());
   caller.hangUp();
   await waitUntil(async () => expect((await readLatestCall(conversation.id)).state).toBe("missed"));
+});
+
+it("does not connect to a participant whose key the conversation does not list", async () => {
+  const { maya, tomas, priya } = await createTestCampus();
+  const group = await createTestGroup([maya, tomas, priya]);
+  const unlistedKey = await createTestDevice(tomas);
+  const call = await createTestCall(group, [{ ...tomas, publicKey: unlistedKey.publicKey }]);
+  const phones = [await placeCall(maya, group), await placeCall(priya, group)];
+  await Promise.all(phones.map((phone) => waitForPeerCount(phone, 1)));
+  const signals = firestore.collection(`calls/${call.id}/signals`);
+  expect((await signals.where("recipientId", "==", tomas.userId).get()).size).toBe(0);
 });
 
 describe("signals", () => {

@@ -49,7 +49,7 @@ function createActiveCall(session: Session, transport: MediaOpener, target: Call
 
     function handleCall(call: Call | null): void {
       cancelDeadline?.();
-      if (!call) return endLocally("connectionLost");
+      if (call?.conversationId !== target.conversationId) return endLocally("connectionLost");
       store.setState({ callState: call.state });
       if (call.outcome) return endLocally(call.outcome);
       if (!call.participants.some(({ joinId }) => joinId === admission.joinId)) {

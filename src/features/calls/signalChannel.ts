@@ -2,8 +2,10 @@ import { addDoc, collection, onSnapshot, query, Timestamp, where } from "firebas
 import { z } from "zod";
 import type { Call, Participant } from "@domain/calls/call";
 import { signalSchema, type Signal } from "@domain/calls/signal";
+import type { Conversation } from "@domain/chats/conversation";
 import { decodeUtf8, encodeUtf8 } from "@domain/encoding";
 import { DAY_MS } from "@domain/time";
+import { fetchConversation, getConversationList } from "@/features/chats/conversations";
 import { openSealed, sealForDevices } from "@/services/crypto/sealing";
 import type { Session } from "@/services/session/session";
 
@@ -14,9 +16,9 @@ const sealedSignalSchema = z.object({
 });
 type SealedSignal = z.infer<typeof sealedSignalSchema>;
 
-/** The call, this device's place in it, and the participant at the other end. */
-export interface LinkEnds {
-  call: Pick<Call, "id" | "startedAt">;
+/** The call, this device's join, and the participant at the other end. */
+interface LinkEnds {
+  call: Pick<Call, "id" | "conversationId" | "startedAt">;
   ownJoinId: string;
   peer: Participant;
 }
@@ -35,14 +37,32 @@ function parseSignal(plaintext: Uint8Array): Signal | null {
 }
 
 /**
+ * The safety number and the key-changed notice cover a conversation's keys. Any other key could be
+ * the server's own, placed in the middle of the call.
+ */
+async function hasConversationKey(session: Session, { call, peer }: LinkEnds): Promise<boolean> {
+  function listsPeer(conversation: Conversation | null | undefined): boolean {
+    const device = conversation?.deviceKeys[peer.deviceId];
+    if (!conversation?.memberIds.includes(peer.userId)) return false;
+    return device?.userId === peer.userId && device.publicKey === peer.publicKey;
+  }
+  return (
+    listsPeer(getConversationList(session).findById(call.conversationId)) ||
+    listsPeer(await fetchConversation(session, call.conversationId).catch(() => null))
+  );
+}
+
+/**
  * Exchanges encrypted signals with one participant, in order. Each is bound to its link and
  * sequence number, so one that was altered, replayed or moved is dropped.
  */
 export function openSignalChannel(
   session: Session,
-  { call, ownJoinId, peer }: LinkEnds,
+  ends: LinkEnds,
   onSignal: (signal: Signal) => void,
 ): SignalChannel {
+  const { call, ownJoinId, peer } = ends;
+  const isPeerVerified = hasConversationKey(session, ends);
   const signals = collection(session.firestore, "calls", call.id, "signals");
   const outgoingLinkId = `${ownJoinId}_${peer.joinId}`;
   const incomingLinkId = `${peer.joinId}_${ownJoinId}`;
@@ -54,6 +74,7 @@ export function openSignalChannel(
   let isClosed = false;
 
   async function writeSignal(signal: Signal): Promise<void> {
+    if (!(await isPeerVerified)) return;
     sentSequence += 1;
     const { ciphertext, wrappedKeys } = await sealForDevices(
       session,
@@ -76,7 +97,7 @@ export function openSignalChannel(
   }
 
   async function readSignal({ sequence, ciphertext, wrappedKey }: SealedSignal): Promise<void> {
-    if (sequence <= receivedSequence) return;
+    if (sequence <= receivedSequence || !(await isPeerVerified)) return;
     const plaintext = await openSealed(session, getContext(incomingLinkId, sequence), {
       senderDeviceId: peer.deviceId,
       senderPublicKey: peer.publicKey,

@@ -1,0 +1,75 @@
+import type { Route } from "playwright-core";
+import { languageSchema } from "@domain/accounts/user";
+import { i18n } from "@/locales/i18n";
+import { getPushBody } from "../../../functions/src/notifications/pushTexts";
+import { seedNotifications } from "../../seed/seedNotifications";
+import type { Scene } from "../scene";
+
+const FIRESTORE_LISTEN_URL = "**/google.firestore.v1.Firestore/Listen/**";
+
+/** Answers a poll of the stand-in gateway with one push. */
+function deliverPush(route: Route): Promise<void> {
+  const push = {
+    title: "Elena Petrova",
+    body: getPushBody("friendRequest", languageSchema.parse(i18n.language)),
+    data: { type: "friendRequest", targetId: "elena" },
+  };
+  return route.fulfill({ headers: { "access-control-allow-origin": "*" }, json: [push] });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: "notifications",
+    login: "maya",
+    path: "/notifications",
+    prepare: () => seedNotifications(Date.now()),
+    async play({ page, capture, waitForText, setOnline, t }) {
+      await waitForText(t("notifications:sections.earlier"));
+      await capture("full");
+      await setOnline(false);
+      await capture("offline");
+      // The visit marked them as read.
+      await page.goto("about:blank");
+      await seedNotifications(Date.now());
+    },
+  },
+  {
+    name: "notification-settings",
+    login: "marcus",
+    path: "/NotificationSettings",
+    async play({ page, capture, waitForText, setOnline, t }) {
+      await waitForText(t("notifications:settings.caption"));
+      await capture("full");
+      await setOnline(false);
+      await page.getByLabel(t("notifications:categories.calls.title")).click();
+      await capture("offline");
+      await setOnline(true);
+
+      await page.goto("/NotificationSettings?refusePush");
+      await page.getByRole("button", { name: t("notifications:permission.action") }).click();
+      await waitForText(t("notifications:permission.refused"));
+      await capture("refused");
+    },
+  },
+  {
+    name: "no-notifications",
+    login: "marcus",
+    path: "/notifications",
+    async play({ page, capture, waitForText, t }) {
+      await waitForText(t("notifications:empty.title"));
+      await capture("empty");
+
+      const poll = new Promise<Route>((resolve) => void page.route("**/push/*", resolve));
+      await page.reload();
+      await waitForText(t("notifications:empty.title"));
+      await deliverPush(await poll);
+      await waitForText("Elena Petrova");
+      await capture("banner");
+
+      await page.route(FIRESTORE_LISTEN_URL, () => {});
+      await page.goto("/NotificationSettings");
+      await page.getByRole("progressbar").last().waitFor();
+      await capture("loading");
+    },
+  },
+];
