@@ -22,11 +22,11 @@ export const scenes: Scene[] = [
   {
     name: "composer",
     login: "maya",
-    path: "/Composer",
     async play(context) {
       const { page, capture, press, waitForText, setOnline, t } = context;
       const textField = page.getByLabel(t("feed:composer.text"));
       const storySwitch = page.getByRole("switch").first();
+      await press(t("feed:header.newPost"));
       await waitForText(t("feed:audience.university"));
       await capture("empty");
       await textField.fill("So many words. ".repeat(134));

@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
   {
     name: "feed-post",
     login: "maya",
-    path: "/PostDetail?postId=post-priya-tower",
+    path: "/posts/post-priya-tower",
     async play({ page, capture, press, waitForText, setOnline, t }) {
       await waitForText("Proud of you");
       await capture("full");
@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
   {
     name: "feed-own-post",
     login: "maya",
-    path: "/PostDetail?postId=post-maya-6b",
+    path: "/posts/post-maya-6b",
     async play({ capture, press, waitForText, t }) {
       await waitForText(t("feed:comments.empty"));
       await capture("no-comments");
@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   {
     name: "feed-missing-post",
     login: "maya",
-    path: "/PostDetail?postId=deleted",
+    path: "/posts/deleted",
     async play({ capture, waitForText, t }) {
       await waitForText(t("feed:post.notFoundTitle"));
       await capture("not-found");
@@ -85,10 +85,11 @@ export const scenes: Scene[] = [
   {
     name: "feed-video",
     login: "maya",
-    path: "/VideoViewer?postId=post-kwame-gig",
-    async play({ page, capture, t }) {
+    path: "/posts/post-kwame-gig",
+    async play({ page, capture, press, t }) {
+      await press(t("feed:video.open"));
       const pauseButton = page.getByRole("button", { name: t("media:viewer.pause") }).first();
-      await page.locator("video").first().waitFor();
+      await page.locator("video:visible").first().waitFor();
       await capture("playing");
       await pauseButton.click();
       await capture("paused");
@@ -97,7 +98,7 @@ export const scenes: Scene[] = [
   {
     name: "feed-saved",
     login: "maya",
-    path: "/SavedPosts",
+    path: "/saved",
     async play({ capture, waitForText }) {
       await waitForText("Proof by induction");
       await capture("full");
@@ -106,7 +107,7 @@ export const scenes: Scene[] = [
   {
     name: "feed-saved-empty",
     login: "finn",
-    path: "/SavedPosts",
+    path: "/saved",
     async play({ capture, waitForText, t }) {
       await waitForText(t("feed:saved.emptyTitle"));
       await capture("full");

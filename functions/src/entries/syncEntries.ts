@@ -21,10 +21,9 @@ async function listAudienceKeys({ audience, ownerId, universityId }: Listing): P
 export async function syncEntries(kind: EntryKind, target: DocumentReference): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const listing = findListing(kind, await transaction.get(target));
+    // The lock on the target suffices: every concurrent call writes entries for the same version.
     // Entries are read before friends, so that one backfilled meanwhile is never taken for stale.
-    const entries = await transaction.get(
-      kind.getEntryCollection(target).where("targetId", "==", target.id),
-    );
+    const entries = await kind.getEntryCollection(target).where("targetId", "==", target.id).get();
     const audienceKeys = new Set(listing ? await listAudienceKeys(listing) : []);
 
     for (const entry of entries.docs) {

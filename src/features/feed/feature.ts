@@ -23,8 +23,8 @@ export const feedFeature: Feature<keyof FeedRoutes> = {
   screens: {
     Composer: { component: ComposerScreen, options: { animation: "slide_from_bottom" } },
     EditPost: { component: EditPostScreen, options: { animation: "slide_from_bottom" } },
-    PostDetail: { component: PostDetailScreen },
-    SavedPosts: { component: SavedPostsScreen },
+    PostDetail: { component: PostDetailScreen, path: "posts/:postId" },
+    SavedPosts: { component: SavedPostsScreen, path: "saved" },
     VideoViewer: { component: VideoViewerScreen, options: { animation: "fade" } },
   },
   /** Reads the cache before the first screen needs it, and resumes queued writes. */
