@@ -1,16 +1,17 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin bundles every component for a name that it does not know, such as MD3DarkTheme.
+import { configureFonts, DefaultTheme as basePaperTheme } from "react-native-paper";
 import { accents } from "./colors";
 import type { Theme } from "./theme";
 import { fontFamilies } from "./typography";
 
-export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme({ isDark, colors }: Theme): typeof basePaperTheme {
   return {
-    ...baseTheme,
+    ...basePaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...basePaperTheme.colors,
       primary: accents.violet.fill,
       onPrimary: accents.violet.onFill,
       background: colors.background,
