@@ -18,7 +18,7 @@ export interface Scene {
   name: string;
   /** The handle of a seeded user, or null to start signed out. */
   login: string | null;
-  /** Defaults to the Feed. Any screen opens as `/RouteName?param=value`. */
+  /** A screen's link path, from its `feature.ts`. Defaults to the Feed. */
   path?: string;
   /** Runs before the page opens, for example to write data or to hold back requests. */
   prepare?(page: Page): Promise<void>;
