@@ -1,6 +1,8 @@
 import type { Scene } from "../scene";
 import { linkSceneDevices } from "../sceneDevices";
 
+const FIRESTORE_REQUESTS = "**/google.firestore.v1.Firestore/**";
+
 export const scenes: Scene[] = [
   {
     name: "settings",
@@ -43,8 +45,11 @@ export const scenes: Scene[] = [
       await waitForText(t("settings:messagePolicy.title"));
       await setOnline(false);
       await press(new RegExp(t("settings:devices.title")));
-      await capture("loading");
+      await capture("offline");
+      await page.route(FIRESTORE_REQUESTS, (route) => route.abort());
       await setOnline(true);
+      await capture("loading");
+      await page.unroute(FIRESTORE_REQUESTS);
       await waitForText("iPad Air");
       await capture("full");
 

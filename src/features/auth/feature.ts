@@ -1,9 +1,11 @@
 import { AppState } from "react-native";
 import type { Feature } from "@/navigation/routes";
 import { reportLastSeen } from "./lastSeen";
+import { RemoteSignOutToast } from "./RemoteSignOutToast";
 
 export const authFeature: Feature = {
   screens: {},
+  Overlay: RemoteSignOutToast,
   start(session) {
     void reportLastSeen(session, Date.now());
     const subscription = AppState.addEventListener("change", () => {

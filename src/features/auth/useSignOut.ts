@@ -5,20 +5,24 @@ import { useToast } from "@/components/ui/Toast";
 import { useSession, useSessionController } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
 import { callFunction } from "@/services/firebase/callFunction";
+import { runOwnRevocation } from "./ownRevocation";
 
 const REVOKE_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Revokes this device and erases its data. Without the server it still erases them, and says so. */
 export function useSignOut() {
   const { t } = useTranslation("auth");
-  const { services, deviceId } = useSession();
+  const session = useSession();
+  const { services, deviceId } = session;
   const controller = useSessionController();
   const showToast = useToast();
 
   return useAction(async () => {
     const options = { timeout: REVOKE_TIMEOUT_MS };
     try {
-      await callFunction(services.firebase, revokeDeviceContract, { deviceId }, options);
+      await runOwnRevocation(session, () =>
+        callFunction(services.firebase, revokeDeviceContract, { deviceId }, options),
+      );
     } catch {
       showToast(t("signedOutOffline"));
     }

@@ -9,6 +9,7 @@ import { ScrollScreen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useToast } from "@/components/ui/Toast";
+import { runOwnRevocation } from "@/features/auth/ownRevocation";
 import { useSession, useSessionController } from "@/hooks/contexts";
 import { useIsSuspended } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
@@ -32,7 +33,9 @@ export function DeleteAccountScreen() {
   const word = t("confirmationWord");
 
   const deletion = useAction(async () => {
-    await session.call(deleteAccountContract, { isConfirmed: true });
+    await runOwnRevocation(session, () =>
+      session.call(deleteAccountContract, { isConfirmed: true }),
+    );
     await controller.endSession();
     showToast(t("done"));
   });

@@ -7,6 +7,7 @@ import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/hooks/contexts";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
 import { formatDate } from "@/locales/formatTime";
 import { getLinkedDevices } from "./linkedDevices";
@@ -16,6 +17,7 @@ export function LinkedDevicesScreen() {
   const { t } = useTranslation("settings");
   const linkedDevices = getLinkedDevices(useSession());
   const { value: devices, failureReason } = useRemoteValue(linkedDevices);
+  const isOnline = useIsOnline();
 
   const header = (
     <>
@@ -28,7 +30,15 @@ export function LinkedDevicesScreen() {
   return (
     <ScrollScreen header={header}>
       {devices && <DeviceGroups devices={devices} />}
-      {!devices && failureReason === null && <RowsSkeleton rowCount={3} />}
+      {!devices && isOnline && failureReason === null && <RowsSkeleton rowCount={3} />}
+      {!devices && !isOnline && (
+        <EmptyState
+          icon="offline"
+          accent="blue"
+          title={t("devices.offlineTitle")}
+          message={t("devices.offlineMessage")}
+        />
+      )}
       <Notice icon="locked" message={t("devices.explanation", { maxCount: MAX_DEVICE_COUNT })} />
     </ScrollScreen>
   );

@@ -125,6 +125,14 @@ describe("sign-out", () => {
     expect((await findAccount(maya.userId))?.activeDeviceIds).toEqual([]);
   });
 
+  it("is not reported as a sign-out by another device", async () => {
+    const { app } = await renderSettings();
+
+    await signOut(app);
+
+    expect(app.queryByText(/This device was signed out/)).toBeNull();
+  });
+
   it("erases the key and the cache, also offline", async () => {
     const { app } = await renderSettings();
     app.setOnline(false);
