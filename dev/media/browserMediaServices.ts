@@ -73,5 +73,6 @@ export function createBrowserMediaServices(store: MediaStore): MediaServices {
     createVideoThumbnail,
     videoTranscoder: passthroughTranscoder,
     picker: browserPicker,
+    removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   };
 }

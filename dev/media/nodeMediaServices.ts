@@ -33,5 +33,6 @@ export function createNodeMediaServices(
     createVideoThumbnail: async () => createDataUri(Buffer.from(POSTER_SVG)),
     videoTranscoder: passthroughTranscoder,
     picker: { pick: async () => [] },
+    removeTemporaryFile: async () => {},
   };
 }

@@ -17,7 +17,7 @@ async function pauseStory({ page, press, t }: SceneContext, text: string): Promi
 }
 
 function createViewerScene(name: string, authorId: string, play: Scene["play"]): Scene {
-  const path = `/StoryViewer?authorId=${authorId}`;
+  const path = `/stories/${authorId}`;
   return { name: `story-${name}`, login: VIEWER_ID, path, prepare: forgetViews, play };
 }
 

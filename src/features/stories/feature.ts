@@ -10,7 +10,11 @@ export type StoryRoutes = {
 export const storiesFeature: Feature<keyof StoryRoutes> = {
   screens: {
     // Not a modal: on iOS that would cover the sheets, dialogs and toasts, which render at the root.
-    StoryViewer: { component: StoryViewerScreen, options: { animation: "fade" } },
+    StoryViewer: {
+      component: StoryViewerScreen,
+      options: { animation: "fade" },
+      path: "stories/:authorId",
+    },
     StoryViews: { component: StoryViewsScreen },
   },
 };

@@ -2,11 +2,12 @@ import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getPairId } from "@domain/friends/relationship";
-import { MINUTE_MS } from "@domain/time";
+import { HOUR_MS, MINUTE_MS } from "@domain/time";
 import { startChats } from "@/features/chats/chatEngine";
 import { getThread } from "@/features/chats/threads";
 import { firestore } from "../../../functions/src/core/firebase";
 import { listVideoPlayers } from "../../../test/fakes/expoVideo";
+import { addCleanup } from "../../../test/support/cleanup";
 import { openTestSession } from "../../../test/support/clients";
 import { createTestBlock, createTestCampus } from "../../../test/support/factories";
 import { uploadTestPhoto, uploadTestVideo } from "../../../test/support/mediaFactories";
@@ -15,6 +16,7 @@ import { createTestStory, createTestStoryView } from "../../../test/support/stor
 import { waitUntil } from "../../../test/support/waitUntil";
 
 const TOMAS_UNSEEN = "New story from Tomás Ortega";
+const PRIYA_UNSEEN = "New story from Priya Nair";
 
 let maya;
 let tomas;
@@ -56,6 +58,23 @@ describe("the stories bar", () => {
         app.getAllByLabelText(/story from/).map((circle) => circle.props.accessibilityLabel),
       ).toEqual([TOMAS_UNSEEN, "Seen story from Priya Nair"]),
     );
+  });
+
+  it("drops a cached story that expired while the phone was offline", async () => {
+    await createAgedStory(tomas, 23 * 60);
+    await createAgedStory(priya, 1);
+    const firstRun = await renderApp(maya);
+    await firstRun.findByLabelText(TOMAS_UNSEEN);
+    await firstRun.findByLabelText(PRIYA_UNSEEN);
+    firstRun.unmount();
+    const getRealTime = Date.now;
+    const clock = jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 2 * HOUR_MS);
+    addCleanup(() => clock.mockRestore());
+
+    const app = await renderApp(maya, { disk: firstRun.disk, isOnline: false });
+
+    await app.findByLabelText(PRIYA_UNSEEN);
+    expect(app.getAllByLabelText(/story from/)).toHaveLength(1);
   });
 
   it("drops an author when the user blocks them", async () => {

@@ -76,4 +76,6 @@ export interface MediaServices {
   createVideoThumbnail(uri: string): Promise<string>;
   videoTranscoder: VideoTranscoder;
   picker: MediaPicker;
+  /** Removes a copy that the picker or the thumbnailer made, if it is still there. */
+  removeTemporaryFile(uri: string): Promise<void>;
 }

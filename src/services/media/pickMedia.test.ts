@@ -94,6 +94,16 @@ describe("staged files", () => {
     expect(await context.services.media.stagingDirectory.listFiles()).toEqual([]);
   });
 
+  it("removes the picker's copy of a photo", async () => {
+    const picked = await createPickedPhoto();
+    const context = createContext([picked]);
+    const removeTemporaryFile = jest.spyOn(context.services.media, "removeTemporaryFile");
+
+    await pickMedia(context, LIBRARY);
+
+    expect(removeTemporaryFile).toHaveBeenCalledWith(picked.uri);
+  });
+
   it("removes every file of discarded media", async () => {
     const context = createContext([await createPickedPhoto(), createPickedVideo()]);
 

@@ -19,15 +19,7 @@ function checkLimits(picked: PickedMedia): void {
   }
 }
 
-/**
- * Opens the library or the camera and stages what the user chose. It stages all of the selection
- * or none of it, and resolves to an empty list when the user cancels.
- */
-export async function pickMedia(
-  context: MediaContext,
-  options: PickOptions,
-): Promise<StagedMedia[]> {
-  const selection = await context.services.media.picker.pick(options);
+function checkSelection(selection: PickedMedia[], options: PickOptions): void {
   // Android's file chooser, which older phones use as the picker, ignores the selection limit.
   if (options.source === "library" && selection.length > options.maxCount) {
     throw new Failure(
@@ -36,7 +28,9 @@ export async function pickMedia(
     );
   }
   selection.forEach(checkLimits);
+}
 
+async function stageSelection(context: MediaContext, selection: PickedMedia[]) {
   const stagedItems: StagedMedia[] = [];
   try {
     // One at a time: a decoded 48-megapixel photo takes about 200 MB.
@@ -46,4 +40,23 @@ export async function pickMedia(
     throw new Failure("mediaUnreadable", `staging failed: ${String(error)}`);
   }
   return stagedItems;
+}
+
+/**
+ * Opens the library or the camera and stages what the user chose. It stages all of the selection
+ * or none of it, and resolves to an empty list when the user cancels.
+ */
+export async function pickMedia(
+  context: MediaContext,
+  options: PickOptions,
+): Promise<StagedMedia[]> {
+  const { media } = context.services;
+  const selection = await media.picker.pick(options);
+  try {
+    checkSelection(selection, options);
+    return await stageSelection(context, selection);
+  } finally {
+    // The picker's copies still hold their location tags, and sign-out would not erase them.
+    await Promise.allSettled(selection.map(({ uri }) => media.removeTemporaryFile(uri)));
+  }
 }

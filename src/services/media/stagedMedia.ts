@@ -76,7 +76,9 @@ async function stageContent(
       return { kind: "photo", mimeType, ...size, placeholder, durationSec: null };
     }
     case "video": {
-      const poster = await stageThumbnail(media, id, await media.createVideoThumbnail(source.uri));
+      const frameUri = await media.createVideoThumbnail(source.uri);
+      const poster = await stageThumbnail(media, id, frameUri);
+      await media.removeTemporaryFile(frameUri);
       await media.stagingDirectory.moveFile(source.uri, getSourceVideoName(id));
       return { kind: "video", mimeType: "video/mp4", ...poster, durationSec: source.durationSec };
     }

@@ -1,4 +1,4 @@
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import type { MediaServices, MediaStore, VideoTranscoder } from "../MediaServices";
 import { createExpoMediaDirectory } from "./expoMediaDirectory";
@@ -18,5 +18,9 @@ export function createExpoMediaServices(
     createVideoThumbnail: async (uri) => (await getThumbnailAsync(uri)).uri,
     videoTranscoder,
     picker: expoMediaPicker,
+    async removeTemporaryFile(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
   };
 }
