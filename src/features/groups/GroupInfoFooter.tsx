@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -28,7 +28,7 @@ function LeaveGroupRow({ group }: { group: Conversation }) {
   const { userId } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const leaveGroup = useGroupAction(leaveGroupContract, () => {
-    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+    if (navigation.isFocused()) navigation.navigate("Tabs", { screen: "Chats" }, { pop: true });
   });
   const needsSuccessor =
     group.memberIds.length > 1 && group.adminIds.every((adminId) => adminId === userId);

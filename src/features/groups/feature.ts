@@ -17,11 +17,11 @@ export type GroupRoutes = {
 
 export const groupsFeature: Feature<keyof GroupRoutes> = {
   screens: {
-    NewGroup: { component: NewGroupScreen },
+    NewGroup: { component: NewGroupScreen, path: "groups/new" },
     NameGroup: { component: NameGroupScreen },
-    GroupInfo: { component: GroupInfoScreen },
+    GroupInfo: { component: GroupInfoScreen, path: "chats/:conversationId/info" },
     AddGroupMembers: { component: AddGroupMembersScreen },
     RenameGroup: { component: RenameGroupScreen },
-    SafetyNumber: { component: SafetyNumberScreen },
+    SafetyNumber: { component: SafetyNumberScreen, path: "chats/:conversationId/safety/:userId" },
   },
 };
