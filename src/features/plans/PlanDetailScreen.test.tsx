@@ -1,9 +1,9 @@
 import { createEventInCalendarAsync } from "expo-calendar/legacy";
-import { getLinkingURL, openURL } from "expo-linking";
+import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
 import { createTestCampus } from "../../../test/support/factories";
 import { createTestPlan, readTestPlan, waitForPlanChat } from "../../../test/support/planFactories";
-import { renderApp } from "../../../test/support/renderApp";
+import { renderAppAt } from "../../../test/support/renderAppAt";
 import { waitUntil } from "../../../test/support/waitUntil";
 
 jest.mock("expo-calendar/legacy", () => ({
@@ -11,18 +11,13 @@ jest.mock("expo-calendar/legacy", () => ({
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
 }));
 
-function openLink(user, planId) {
-  jest.mocked(getLinkingURL).mockReturnValue(`quadside://plans/${planId}`);
-  return renderApp(user);
-}
-
 /** Maya hosts and Tomás has joined. `viewerName` opens the plan by its link. */
 async function openPlan(viewerName, overrides = {}) {
   const campus = await createTestCampus();
   const attendeeIds = [campus.tomas.userId];
   const plan = await createTestPlan(campus.maya, { attendeeIds, ...overrides });
   await waitForPlanChat(plan.id);
-  return { plan, app: await openLink(campus[viewerName], plan.id) };
+  return { plan, app: await renderAppAt(`plans/${plan.id}`, campus[viewerName]) };
 }
 
 it("shows a stranger's friends-only plan as not found", async () => {
@@ -32,7 +27,7 @@ it("shows a stranger's friends-only plan as not found", async () => {
 });
 
 it("shows a link with a malformed id as not found", async () => {
-  const app = await openLink((await createTestCampus()).maya, "a%2Fb");
+  const app = await renderAppAt("plans/a%2Fb", (await createTestCampus()).maya);
 
   expect(await app.findByText("Plan not found")).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import { useCallback, useState } from "react";
-import { planCategorySchema } from "@domain/plans/plan";
 import { createEmptyPlanForm, toPlanFormValues, type PlanFormValues } from "@domain/plans/planForm";
 import { useSession } from "@/hooks/contexts";
 import type { ScreenProps } from "@/navigation/routes";
@@ -35,9 +34,7 @@ function NewPlanForm({ route, navigation }: ScreenProps<"PlanForm">) {
     const draft = items.find((item) => item.id === draftId);
     if (draft) return toPlanFormValues(draft.payload);
     const emptyForm = createEmptyPlanForm(Date.now());
-    // Parameters can come from a link, which the route's type does not constrain.
-    const knownCategory = planCategorySchema.catch(emptyForm.category).parse(category);
-    return { ...emptyForm, title, category: knownCategory };
+    return { ...emptyForm, title, category: category ?? emptyForm.category };
   });
   const showPlans = useCallback(() => navigation.popTo("Tabs", { screen: "Plans" }), [navigation]);
 

@@ -1,18 +1,12 @@
 import { fireEvent } from "@testing-library/react-native";
-import { getLinkingURL } from "expo-linking";
 import { DAY_MS } from "@domain/time";
 import { getWeekPeriod } from "@domain/tokens/ranking";
 import { createTestBlock, createTestCampus } from "../../../test/support/factories";
-import { renderApp } from "../../../test/support/renderApp";
+import { renderAppAt } from "../../../test/support/renderAppAt";
 import { awardTestTokens, createTestScores } from "../../../test/support/tokenFactories";
 import { waitUntil } from "../../../test/support/waitUntil";
 
 // Opening the app gives its user one token.
-
-function openScreen(user, routeName) {
-  jest.mocked(getLinkingURL).mockReturnValue(`quadside://${routeName}`);
-  return renderApp(user);
-}
 
 /** Twenty users with 100 to 81 points, then Priya with 7 and Tomás with 6. */
 async function createLongRanking() {
@@ -29,7 +23,7 @@ async function createLongRanking() {
 it("counts an earlier week's tokens only under All time", async () => {
   const { university, maya, tomas } = await createTestCampus();
   await awardTestTokens(university, tomas, { earnedAt: Date.now() - 8 * DAY_MS });
-  const app = await openScreen(maya, "Ranking");
+  const app = await renderAppAt("ranking", maya);
   await app.findByLabelText("Rank 1: You, 1 token");
 
   await app.press("All time");
@@ -38,14 +32,14 @@ it("counts an earlier week's tokens only under All time", async () => {
 });
 
 it("pins an own position that is beyond the first page", async () => {
-  const app = await openScreen((await createLongRanking()).maya, "Ranking");
+  const app = await renderAppAt("ranking", (await createLongRanking()).maya);
 
   expect(await app.findByLabelText("Rank 23: You, 1 token")).toBeOnTheScreen();
   expect(await app.findByText("6 more to pass Tomás")).toBeOnTheScreen();
 });
 
 it("loads the next page at the end of the list", async () => {
-  const app = await openScreen((await createLongRanking()).maya, "Ranking");
+  const app = await renderAppAt("ranking", (await createLongRanking()).maya);
   await app.findByLabelText("Rank 23: You, 1 token");
 
   fireEvent.scroll(app.getByText("2", { includeHiddenElements: true }), {
@@ -61,7 +55,7 @@ it("leaves out a user who blocked the viewer", async () => {
   await awardTestTokens(university, priya);
   await createTestBlock(tomas, maya);
 
-  const app = await openScreen(maya, "Ranking");
+  const app = await renderAppAt("ranking", maya);
 
   await app.findByLabelText("Rank 2: Priya Nair, 10 tokens");
   await waitUntil(() => expect(app.queryByText("20 tokens")).toBeNull());
@@ -71,14 +65,14 @@ it("lists the user's awards in the token history", async () => {
   const { university, maya } = await createTestCampus();
   await awardTestTokens(university, maya, { reason: "plan_hosted" });
 
-  const app = await openScreen(maya, "TokenHistory");
+  const app = await renderAppAt("tokens", maya);
 
   expect(await app.findByText("Hosted a plan")).toBeOnTheScreen();
   expect(await app.findByText("21")).toBeOnTheScreen();
 });
 
 it("celebrates an award for a moment", async () => {
-  const app = await openScreen((await createTestCampus()).maya, "Ranking");
+  const app = await renderAppAt("ranking", (await createTestCampus()).maya);
 
   await app.findByText("+1 token");
 

@@ -10,8 +10,8 @@ export type RankingRoutes = {
 
 export const rankingFeature: Feature<keyof RankingRoutes> = {
   screens: {
-    Ranking: { component: RankingScreen },
-    TokenHistory: { component: TokenHistoryScreen },
+    Ranking: { component: RankingScreen, path: "ranking" },
+    TokenHistory: { component: TokenHistoryScreen, path: "tokens" },
   },
   Overlay: TokensOverlay,
 };
