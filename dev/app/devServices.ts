@@ -17,8 +17,8 @@ import { DevDateTimePicker } from "./DevDateTimePicker";
 import { TestLogins } from "./TestLogins";
 
 const isBrowser = Platform.OS === "web";
-/** Opening the preview with `?refusePush` shows the app without notification permission. */
-const isPushRefused = isBrowser && location.search.includes("refusePush");
+/** The preview opens without a permission given `?refuse=push`, `microphone` or `camera`. */
+const refusedPermission = isBrowser ? new URLSearchParams(location.search).get("refuse") : null;
 
 /** The backend runs on the computer that serves the bundle, at the same port offset as Metro. */
 function findBackendAddress(): BackendAddress {
@@ -40,8 +40,8 @@ export function createDevServices(): AppServices {
     cipher: expoCipher,
     connectivity: isBrowser ? browserConnectivity : netInfoConnectivity,
     media: createDevMediaServices(address, firebase),
-    push: createLocalPush(address, isPushRefused ? "refused" : "granted"),
-    callTransport: createFakeCallTransport(),
+    push: createLocalPush(address, refusedPermission === "push" ? "refused" : "granted"),
+    callTransport: createFakeCallTransport({ refusedPermission }),
     DateTimePicker: DevDateTimePicker,
     WelcomeFooter: TestLogins,
   };

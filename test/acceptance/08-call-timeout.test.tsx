@@ -1,19 +1,17 @@
-import { getLinkingURL } from "expo-linking";
 import { moveRingDeadlineToNow, readLatestCall } from "../support/callFactories";
 import { createTestDirectChat } from "../support/chatFactories";
-import { renderApp } from "../support/renderApp";
+import { renderAppAt } from "../support/renderAppAt";
 
 async function openConversation(user, conversation) {
-  getLinkingURL.mockReturnValueOnce(`quadside://chats/${conversation.id}`);
-  const app = await renderApp(user);
+  const app = await renderAppAt(`chats/${conversation.id}`, user);
   await app.findByRole("button", { name: "Audio call" });
   return app;
 }
 
 it("shows a call that is unanswered for 45 s as missed in both chats", async () => {
   const { maya, tomas, conversation } = await createTestDirectChat();
-  const caller = await openConversation(maya, conversation);
   const callee = await openConversation(tomas, conversation);
+  const caller = await openConversation(maya, conversation);
   await caller.press("Audio call");
   await caller.findByText("Ringing…");
   await callee.findByText("Incoming audio call");

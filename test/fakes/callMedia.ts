@@ -1,8 +1,10 @@
+import type { CallKind } from "@domain/calls/call";
 import { Failure } from "@domain/failure";
 import type { CallMedia, PeerLink, PeerOptions } from "@/services/calls/CallTransport";
 
 export interface FakeCallOptions {
-  refusedPermission?: "microphone" | "camera";
+  /** `microphone` or `camera`. */
+  refusedPermission?: string | null;
 }
 
 /** What a phone's hardware would be doing. */
@@ -53,9 +55,9 @@ export function createFakeCallMedia({ refusedPermission }: FakeCallOptions = {})
     if (name === refusedPermission) throw new Failure(`${name}Refused`, `${name} was refused`);
   }
 
-  async function openMedia(): Promise<CallMedia> {
+  async function openMedia(kind: CallKind): Promise<CallMedia> {
     assertPermission("microphone");
-    updateHardware({ isMicrophoneOpen: true, isMuted: false, isSpeakerOn: false });
+    updateHardware({ isMicrophoneOpen: true, isMuted: false, isSpeakerOn: kind === "video" });
     return {
       connectPeer: connectFakePeer,
       setMuted: (isMuted) => updateHardware({ isMuted }),

@@ -80,6 +80,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "call-permission",
+    login: "hana",
+    path: `/chats/${DIRECT_ID}?refuse=microphone`,
+    prepare: async () => void (await writeChat(["omar"])),
+    async play({ page, capture, press, waitForText, t }) {
+      await press(t("calls:start.audio"));
+      await waitForText(t("calls:endReasons.microphoneRefused"));
+      await capture("microphone");
+
+      await page.goto(`/chats/${DIRECT_ID}?refuse=camera`);
+      await press(t("calls:start.video"));
+      await waitForText(t("calls:phases.ringing"));
+      await capture("camera");
+      await moveRingDeadlineToNow((await readLatestCall(DIRECT_ID)).id);
+      await waitForText(t("calls:endReasons.missed"));
+    },
+  },
+  {
     name: "group-call",
     login: "hana",
     path: `/chats/${GROUP_ID}`,
@@ -92,7 +110,7 @@ export const scenes: Scene[] = [
       for (const handle of GROUP_HANDLES) {
         members.push(await joinCall(handle, GROUP_ID, handle === "sofia" ? "video" : "audio"));
       }
-      await waitForText(t("calls:incoming.answer"));
+      await waitForText(t("calls:incoming.from", { name: "Omar Haddad" }));
       await capture("incoming");
       await press(t("calls:incoming.decline"));
       await waitForText(t("calls:join"));

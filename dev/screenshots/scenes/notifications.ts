@@ -25,6 +25,7 @@ export const scenes: Scene[] = [
     prepare: () => seedNotifications(Date.now()),
     async play({ page, capture, waitForText, setOnline, t }) {
       await waitForText(t("notifications:sections.earlier"));
+      await page.locator("img[src^='blob:']").nth(3).waitFor();
       await capture("full");
       await setOnline(false);
       await capture("offline");
@@ -36,7 +37,7 @@ export const scenes: Scene[] = [
   {
     name: "notification-settings",
     login: "marcus",
-    path: "/NotificationSettings",
+    path: "/settings/notifications",
     async play({ page, capture, waitForText, setOnline, t }) {
       await waitForText(t("notifications:settings.caption"));
       await capture("full");
@@ -45,7 +46,7 @@ export const scenes: Scene[] = [
       await capture("offline");
       await setOnline(true);
 
-      await page.goto("/NotificationSettings?refusePush");
+      await page.goto("/settings/notifications?refuse=push");
       await page.getByRole("button", { name: t("notifications:permission.action") }).click();
       await waitForText(t("notifications:permission.refused"));
       await capture("refused");
@@ -67,9 +68,9 @@ export const scenes: Scene[] = [
       await capture("banner");
 
       await page.route(FIRESTORE_LISTEN_URL, () => {});
-      await page.goto("/NotificationSettings");
+      await page.goto("/settings/notifications");
       await page.getByRole("progressbar").last().waitFor();
-      await capture("loading");
+      await capture("settings-loading");
     },
   },
 ];

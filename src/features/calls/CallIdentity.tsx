@@ -5,7 +5,7 @@ import { ColorBlock } from "@/components/ui/ColorBlock";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useDisplayName } from "@/hooks/useUser";
-import { accents, darkColors, pickAccent } from "@/styles/colors";
+import { accents, darkColors } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import type { CallTarget } from "./callView";
 
@@ -33,7 +33,6 @@ export function CallName({
 /** The large picture and the name of the person or group, above `children`. */
 export function CallIdentity({ target, children }: { target: CallTarget; children: ReactNode }) {
   const hasRings = useWindowDimensions().height >= MIN_HEIGHT_FOR_RINGS;
-  const accent = pickAccent(target.conversationId);
   return (
     <ScrollView contentContainerStyle={styles.identity}>
       <View style={[styles.picture, hasRings && styles.ring]}>
@@ -41,8 +40,8 @@ export function CallIdentity({ target, children }: { target: CallTarget; childre
           {target.partnerId ? (
             <UserAvatar userId={target.partnerId} size="hero" />
           ) : (
-            <ColorBlock accent={accent} style={styles.groupPicture}>
-              <Icon name="group" size="huge" color={accents[accent].onFill} />
+            <ColorBlock accent="violet" style={styles.groupPicture}>
+              <Icon name="group" size="huge" color={accents.violet.onFill} />
             </ColorBlock>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
-import { getLinkingURL, openSettings } from "expo-linking";
+import { openSettings } from "expo-linking";
 import { declineCallCallable } from "@domain/calls/callables";
 import { createFakeCallMedia } from "../../../test/fakes/callMedia";
 import { createFakeCallTransport } from "../../../test/fakes/callTransport";
@@ -15,19 +15,18 @@ import {
   createTestDevice,
   suspendTestUser,
 } from "../../../test/support/factories";
-import { renderApp } from "../../../test/support/renderApp";
+import { renderAppAt } from "../../../test/support/renderAppAt";
 import { waitUntil } from "../../../test/support/waitUntil";
 import { enterCall } from "./activeCall";
 
-async function renderPhone(user, options) {
+async function renderPhone(user, path = "", options = {}) {
   const callTransport = createFakeCallTransport(options);
-  const app = await renderApp(user, { overrideServices: () => ({ callTransport }) });
+  const app = await renderAppAt(path, user, { overrideServices: () => ({ callTransport }) });
   return { ...app, hardware: callTransport.hardware };
 }
 
 async function openConversation(user, conversation, options) {
-  getLinkingURL.mockReturnValueOnce(`quadside://chats/${conversation.id}`);
-  const app = await renderPhone(user, options);
+  const app = await renderPhone(user, `chats/${conversation.id}`, options);
   await app.findByRole("button", { name: /^(Audio call|Join)$/ });
   return app;
 }
@@ -67,7 +66,7 @@ describe("an incoming call", () => {
     const { maya, tomas } = await createTestCampus();
     const mayaTablet = await createTestDevice(maya);
     const conversation = await createTestConversation([maya, mayaTablet, tomas]);
-    const [phone, tablet] = [await renderPhone(maya), await renderPhone(mayaTablet)];
+    const [tablet, phone] = [await renderPhone(mayaTablet), await renderPhone(maya)];
     const caller = await callFromOtherPhone(tomas, conversation);
     await tablet.findByRole("button", { name: "Decline" });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Tag } from "@/components/ui/Tag";
+import type { VideoViewProps } from "@/services/calls/CallTransport";
 import { darkColors } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import type { ActiveCall } from "./activeCall";
@@ -12,30 +13,24 @@ import { CallVideo, getPeerVideoSource } from "./CallVideo";
 import type { CallTarget, CallView } from "./callView";
 import { ParticipantGrid } from "./ParticipantGrid";
 
-function getPartnerVideoSource({ partnerId }: CallTarget, { peers: [peer] }: CallView) {
-  return partnerId && peer ? getPeerVideoSource(peer) : null;
+/** The picture that fills the screen: the partner's, or the user's own until someone answers. */
+function getMainVideo({ partnerId }: CallTarget, view: CallView): VideoViewProps | null {
+  const [peer] = view.peers;
+  const peerSource = partnerId && peer ? getPeerVideoSource(peer) : null;
+  const source = peer ? peerSource : view.selfVideoSource;
+  return source ? { source, isMirrored: !peer && view.isFrontCamera } : null;
 }
 
-/** The partner's picture, or the caller's own until someone answers. */
 export function CallBackground({ activeCall }: { activeCall: ActiveCall }) {
-  const view = useStore(activeCall.store);
-  const partnerVideoSource = getPartnerVideoSource(activeCall.target, view);
-  if (partnerVideoSource) {
-    return (
-      <View style={StyleSheet.absoluteFill}>
-        <CallVideo source={partnerVideoSource} />
-        <LinearGradient
-          colors={[darkColors.scrim, darkColors.backdrop, darkColors.transparent]}
-          style={styles.topScrim}
-        />
-      </View>
-    );
-  }
-  if (view.peers.length > 0 || !view.selfVideoSource) return null;
+  const mainVideo = getMainVideo(activeCall.target, useStore(activeCall.store));
+  if (!mainVideo) return null;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <CallVideo source={view.selfVideoSource} isMirrored={view.isFrontCamera} />
-      <View style={styles.scrim} />
+      <CallVideo {...mainVideo} />
+      <LinearGradient
+        colors={[darkColors.scrim, darkColors.backdrop, darkColors.transparent]}
+        style={styles.topScrim}
+      />
     </View>
   );
 }
@@ -55,7 +50,7 @@ export function CallStage({ activeCall }: { activeCall: ActiveCall }) {
 
   return (
     <>
-      {hasGrid || getPartnerVideoSource(target, view) ? (
+      {hasGrid || getMainVideo(target, view) ? (
         <View style={styles.heading}>
           <CallName target={target} variant="subtitle" />
           {status}
@@ -75,7 +70,6 @@ export function CallStage({ activeCall }: { activeCall: ActiveCall }) {
 
 const styles = StyleSheet.create({
   topScrim: { height: 300 },
-  scrim: { flex: 1, backgroundColor: darkColors.scrim },
   heading: { alignItems: "center", gap: spacing.xxs, paddingHorizontal: spacing.xl },
   selfView: {
     position: "absolute",

@@ -87,7 +87,7 @@ export function IncomingCall({ call, onDismiss }: { call: Call; onDismiss(): voi
           <Text aria-live="assertive" tone="onMediaVariant" align="center">
             {t(`incoming.${kind}`)}
           </Text>
-          {partnerId === null && (
+          {partnerId === null && callerName !== "" && (
             <Text variant="bodySmall" tone="onSurfaceCaption" align="center">
               {t("incoming.from", { name: callerName })}
             </Text>

@@ -81,9 +81,8 @@ function createActiveCall(session: Session, transport: MediaOpener, target: Call
     addCleanup(media.close);
     if (hasEnded()) return;
     const controls = createCallControls(media, store);
-    store.setState({ controls });
+    store.setState({ controls, isSpeakerOn: kind === "video" });
     if (kind === "video") {
-      controls.toggleSpeaker();
       await controls.toggleCamera();
       if (hasEnded()) return;
     }

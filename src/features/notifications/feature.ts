@@ -11,7 +11,7 @@ export type NotificationRoutes = {
 export const notificationsFeature: Feature<keyof NotificationRoutes> = {
   screens: {
     Notifications: { component: NotificationsScreen, path: "notifications" },
-    NotificationSettings: { component: NotificationSettingsScreen },
+    NotificationSettings: { component: NotificationSettingsScreen, path: "settings/notifications" },
   },
   Overlay: PushOverlay,
 };

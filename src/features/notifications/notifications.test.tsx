@@ -1,5 +1,5 @@
 import { act, fireEvent, waitFor } from "@testing-library/react-native";
-import { getLinkingURL, openSettings } from "expo-linking";
+import { openSettings } from "expo-linking";
 import { getBackendAddress } from "../../../dev/backend/environment";
 import { createLocalPush } from "../../../dev/push/localPush";
 import { firestore } from "../../../functions/src/core/firebase";
@@ -8,19 +8,18 @@ import { createTestBlock, createTestCampus } from "../../../test/support/factori
 import { createTestPost } from "../../../test/support/feedFactories";
 import { createTestNotification, hasPushToken } from "../../../test/support/notificationFactories";
 import { createTestPlan } from "../../../test/support/planFactories";
-import { renderApp } from "../../../test/support/renderApp";
+import { renderAppAt } from "../../../test/support/renderAppAt";
 import { waitUntil } from "../../../test/support/waitUntil";
 
 function openPath(user, path, push) {
-  getLinkingURL.mockReturnValueOnce(`quadside://${path}`);
-  return renderApp(user, { overrideServices: () => (push ? { push } : {}) });
+  return renderAppAt(path, user, { overrideServices: () => (push ? { push } : {}) });
 }
 
 describe("the notification centre", () => {
   it("clears the bell's count once it has been opened", async () => {
     const { maya, tomas } = await createTestCampus();
     await createTestNotification(maya, tomas);
-    const app = await renderApp(maya);
+    const app = await openPath(maya, "");
     const getCountText = () => app.getByLabelText("Notifications").props.accessibilityValue.text;
     await waitFor(() => expect(getCountText()).toBe("1 unread"));
 
@@ -106,7 +105,7 @@ describe("push", () => {
 describe("notification settings", () => {
   it("saves a category that is switched off", async () => {
     const { maya } = await createTestCampus();
-    const app = await openPath(maya, "NotificationSettings");
+    const app = await openPath(maya, "settings/notifications");
     fireEvent(await app.findByLabelText("Likes"), "valueChange", false);
     const settings = firestore.doc(`notificationSettings/${maya.userId}`);
     await waitUntil(async () => expect((await settings.get()).data()).toEqual({ likes: false }));
@@ -114,7 +113,7 @@ describe("notification settings", () => {
 
   it("registers the device when alerts are turned on", async () => {
     const { maya } = await createTestCampus();
-    const app = await openPath(maya, "NotificationSettings");
+    const app = await openPath(maya, "settings/notifications");
     await app.press("Turn on alerts");
     await waitUntil(async () => expect(await hasPushToken(maya)).toBe(true));
   });
@@ -122,7 +121,7 @@ describe("notification settings", () => {
   it("links to the system settings when permission is refused", async () => {
     const { maya } = await createTestCampus();
     const push = createLocalPush(getBackendAddress(), "refused");
-    const app = await openPath(maya, "NotificationSettings", push);
+    const app = await openPath(maya, "settings/notifications", push);
     await app.press("Turn on alerts");
     await app.press("Open settings");
     expect(openSettings).toHaveBeenCalled();

@@ -44,7 +44,10 @@ export interface VideoViewProps {
 }
 
 export interface CallTransport {
-  /** Rejects with the reason `microphoneRefused`. */
+  /**
+   * A video call starts on the speaker unless a headset is connected. Rejects with the reason
+   * `microphoneRefused`.
+   */
   openMedia(kind: CallKind): Promise<CallMedia>;
   /** Rings for an incoming call. Returns the function that stops it. */
   startRingtone(): () => void;
