@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { radii, spacing } from "@/styles/metrics";
-import { createThemedStyles } from "@/styles/theme";
+import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
@@ -27,6 +27,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A portal renders at the root, outside the theme of a screen that is always dark.
+  const theme = useTheme();
   if (!isOpen) return null;
 
   function handleConfirm() {
@@ -42,16 +44,18 @@ export function ConfirmDialog({
         overlayAccessibilityLabel={t("actions.close")}
         contentContainerStyle={styles.dialog}
       >
-        <View role="alertdialog" style={styles.content}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text tone="onSurfaceVariant" style={styles.message}>
-            {message}
-          </Text>
-          <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
-          <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
-        </View>
+        <ThemeContext value={theme}>
+          <View role="alertdialog" style={styles.content}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text tone="onSurfaceVariant" style={styles.message}>
+              {message}
+            </Text>
+            <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
+            <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
+          </View>
+        </ThemeContext>
       </Modal>
     </Portal>
   );

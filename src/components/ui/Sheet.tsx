@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing } from "@/styles/metrics";
-import { createThemedStyles } from "@/styles/theme";
+import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
 import { useBottomInset } from "./Screen";
 import { Text } from "./Text";
 
@@ -28,6 +28,8 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 
 function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
   const styles = useStyles();
+  // A portal renders at the root, outside the theme of a screen that is always dark.
+  const theme = useTheme();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -53,12 +55,14 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView aria-modal contentContainerStyle={{ paddingBottom }}>
-        {title && (
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-        )}
-        {children}
+        <ThemeContext value={theme}>
+          {title && (
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </ThemeContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
