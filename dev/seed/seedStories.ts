@@ -57,7 +57,7 @@ const STORIES: SeedStory[] = [
     id: "story-zara-study",
     authorId: "zara",
     ageMinutes: 140,
-    text: "I need twelve more people for my memory study. It takes twenty minutes in Psychology 1.04, any afternoon this week. You look at pictures of dogs, I ask you about the dogs, and you leave with a coffee voucher. Reply here and I'll find you a slot.",
+    text: "Memory study update: four slots left. It takes twenty minutes in Psychology 1.04, any afternoon this week. You look at pictures of dogs, I ask you about the dogs, and you leave with a coffee voucher. Reply here and I'll find you a slot.",
   },
   {
     id: "story-hana-greenhouse",

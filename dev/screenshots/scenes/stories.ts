@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     await context.capture("paused");
   }),
   createViewerScene("text", "zara", async (context) => {
-    await pauseStory(context, "memory study");
+    await pauseStory(context, "pictures of dogs");
     await context.capture("long");
     await context.press(context.t("stories:viewer.readAll"));
     await context.capture("sheet");
@@ -50,10 +50,13 @@ export const scenes: Scene[] = [
     await capture("notice");
   }),
   {
-    ...createViewerScene("unreachable", "hana", async ({ page, capture, waitForText, t }) => {
+    ...createViewerScene("unreachable", "hana", async ({ page, capture, t }) => {
       await page.getByLabel(t("stories:viewer.next")).waitFor();
       await capture("loading");
-      await waitForText(t("media:tapToReload"));
+      await page
+        .getByRole("button", { name: t("media:tapToReload") })
+        .last()
+        .waitFor();
       await capture("failed");
     }),
     prepare: async (page) =>

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { MediaReference, Rendition } from "@domain/media/mediaReference";
+import { MediaSpinner } from "./MediaSpinner";
 import { ReloadTile } from "./ReloadTile";
 import { useMediaUri } from "./useMediaUri";
 
@@ -14,6 +15,8 @@ interface MediaImageProps {
   contentFit?: "cover" | "contain";
   /** Without it the picture is decorative. */
   accessibilityLabel?: string;
+  /** Shows a spinner while it loads, for a picture that fills the screen. */
+  hasSpinner?: boolean;
   /** Called when the picture has replaced its placeholder. */
   onLoad?(): void;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +28,7 @@ export function MediaImage({
   rendition = "full",
   contentFit = "cover",
   accessibilityLabel,
+  hasSpinner = false,
   onLoad,
   style,
 }: MediaImageProps) {
@@ -46,10 +50,12 @@ export function MediaImage({
         transition={FADE_DURATION_MS}
         accessible={accessibilityLabel !== undefined}
         accessibilityLabel={accessibilityLabel}
-        onLoad={onLoad}
-        onError={reportError}
+        // Without a source, these events could only be about the placeholder.
+        onLoad={uri ? onLoad : undefined}
+        onError={uri ? reportError : undefined}
         style={StyleSheet.absoluteFill}
       />
+      {hasSpinner && !uri && !hasFailed && <MediaSpinner />}
       {hasFailed && <ReloadTile onPress={reload} />}
     </View>
   );

@@ -1,12 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import type { MediaReference } from "@domain/media/mediaReference";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
-import { useTheme } from "@/styles/theme";
 import { MediaImage } from "./MediaImage";
+import { MediaSpinner } from "./MediaSpinner";
 import { ReloadTile } from "./ReloadTile";
 import { useMediaUri } from "./useMediaUri";
 import { VideoSurface, type PlaybackProps } from "./VideoSurface";
@@ -51,18 +49,10 @@ function DownloadedVideo({
   reference,
   ...playback
 }: PlaybackProps & { reference: MediaReference }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const { uri, hasFailed, reload, reportError } = useMediaUri(reference, "full");
   if (hasFailed) return <ReloadTile onPress={reload} />;
   if (uri) return <VideoSurface {...playback} uri={uri} onError={reportError} />;
-  return (
-    <ActivityIndicator
-      aria-label={t("loading")}
-      color={colors.onMedia}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <MediaSpinner />;
 }
 
 const styles = StyleSheet.create({ frame: { overflow: "hidden" } });

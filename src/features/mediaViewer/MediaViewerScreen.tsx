@@ -48,6 +48,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<"MediaViewe
           key={key}
           reference={reference}
           accessibilityLabel={label}
+          hasSpinner
           onLoad={markShown}
           style={style}
         />

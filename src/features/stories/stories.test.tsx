@@ -10,6 +10,7 @@ import { listVideoPlayers } from "../../../test/fakes/expoVideo";
 import { addCleanup } from "../../../test/support/cleanup";
 import { openTestSession } from "../../../test/support/clients";
 import { createTestBlock, createTestCampus } from "../../../test/support/factories";
+import { listShownImageUris } from "../../../test/support/imageQueries";
 import { uploadTestPhoto, uploadTestVideo } from "../../../test/support/mediaFactories";
 import { renderApp } from "../../../test/support/renderApp";
 import { createTestStory, createTestStoryView } from "../../../test/support/storyFactories";
@@ -94,8 +95,9 @@ describe("the story viewer", () => {
     await createVideoStory(tomas, 1, "Second");
     const app = await renderApp(maya);
     await app.press(TOMAS_UNSEEN);
+    await waitFor(() => expect(listShownImageUris(app)).toHaveLength(1));
 
-    fireEvent(await app.findByLabelText("Story photo"), "load", { nativeEvent: {} });
+    fireEvent(app.getByLabelText("Story photo"), "load", { nativeEvent: {} });
 
     expect(await app.findByText("Second")).toBeOnTheScreen();
   });

@@ -46,7 +46,12 @@ export function StoryContent({ story, onLoad, ...playback }: StoryContentProps) 
           accessibilityLabel={t("viewer.video")}
         />
       ) : (
-        <MediaImage {...mediaProps} accessibilityLabel={t("viewer.photo")} onLoad={onLoad} />
+        <MediaImage
+          {...mediaProps}
+          accessibilityLabel={t("viewer.photo")}
+          hasSpinner
+          onLoad={onLoad}
+        />
       )}
     </>
   );

@@ -1,22 +1,21 @@
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useState, type ReactNode } from "react";
 import { getOpeningStory, type StoryCursor } from "@domain/stories/playback";
 import { MediaScreen } from "@/components/media/MediaScreen";
+import { MediaSpinner } from "@/components/media/MediaSpinner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
 import { useSession } from "@/hooks/contexts";
 import type { ScreenProps } from "@/navigation/routes";
-import { darkColors } from "@/styles/colors";
 import { refreshStories } from "../stories";
 import { useStoryGroups } from "../useStoryGroups";
 import { StoryPlaylist } from "./StoryPlaylist";
 
 export function StoryViewerScreen({ route, navigation }: ScreenProps<"StoryViewer">) {
-  const { t } = useTranslation(["stories", "common"]);
+  const { t } = useTranslation("stories");
   const session = useSession();
   const { ownGroup, groups: campusGroups, failureReason } = useStoryGroups();
   const { authorId } = route.params;
@@ -46,11 +45,9 @@ export function StoryViewerScreen({ route, navigation }: ScreenProps<"StoryViewe
         />
       )}
       {!groups && failureReason === null && (
-        <ActivityIndicator
-          aria-label={t("common:loading")}
-          color={darkColors.onMedia}
-          style={styles.fill}
-        />
+        <View style={styles.fill}>
+          <MediaSpinner />
+        </View>
       )}
     </StatusScreen>
   );
