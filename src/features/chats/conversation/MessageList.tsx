@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
+import { useEffect, useState, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
@@ -50,8 +50,7 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
   const { t } = useTranslation("chats");
   const { conversation } = useThreadActions();
   const [initialIndex] = useState(() => findInitialIndex(rows));
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  const hasLoaded = useRef(false);
+  const [isAtEnd, setIsAtEnd] = useState(initialIndex === undefined);
   const unreadCount = useMarkRead(conversation.id, isAtEnd);
 
   const lastRow = rows.at(-1);
@@ -67,7 +66,7 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
 
   // The keyboard and a growing input shrink the list, which must not cover its latest message.
   function handleResize() {
-    if (isAtEnd && hasLoaded.current) listRef.current?.scrollToEnd({ animated: false });
+    if (isAtEnd) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -81,7 +80,9 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
         initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={CHAT_SCROLLING}
         ListHeaderComponent={header}
-        onLoad={() => (hasLoaded.current = true)}
+        // Unread rows that all fit on the screen cause no scroll event.
+        onEndReached={() => setIsAtEnd(true)}
+        onEndReachedThreshold={0.05}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
