@@ -37,6 +37,7 @@ async function uploadContent(
 ): Promise<MessageContent> {
   if (!("staged" in payload.content)) return payload.content;
   const { staged, ...fields } = payload.content;
+  reportProgress(0);
   const content = { ...fields, media: await uploadMedia(session, staged, reportProgress) };
   await savePayload({ ...payload, content });
   await discardStagedMedia(session, staged);
