@@ -1,31 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import type { Language } from "@domain/accounts/user";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MediaReference } from "@domain/media/mediaReference";
-import { MAX_TRANSLATIONS_PER_DAY, type Translation } from "@domain/translation/callables";
 import { Icon } from "@/components/ui/Icon";
 import type { IconRole } from "@/components/ui/iconGlyphs";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { i18n } from "@/locales/i18n";
 import { spacing } from "@/styles/metrics";
 import type { BubbleColors } from "./bubbleColors";
 import { ExplanationSheet } from "./ExplanationSheet";
+import { describeSource, describeTranslationFailure } from "./transcriptTexts";
 import { useTranscript } from "./useTranscript";
 
-function describeSource({ sourceLanguage }: Translation, language: Language): string {
-  const t = i18n.getFixedT(null, "attachments", "translation");
-  if (sourceLanguage === language) return t("transcript");
-  // Hermes has no Intl.DisplayNames, so the locale files word the common languages.
-  const headings: Record<string, string> = t("translatedFrom", { returnObjects: true });
-  return headings[sourceLanguage ?? ""] ?? t("translated");
-}
-
-function describeFinalFailure(reason: string): string | undefined {
-  const t = i18n.getFixedT(null, "attachments", "translation");
-  if (reason === "translationLimit") return t("limitReached", { limit: MAX_TRANSLATIONS_PER_DAY });
-  return reason === "audioTooLarge" ? t("tooLarge") : undefined;
-}
+/** With larger text, the bubble's time needs a line of its own. */
+const MAX_SHARED_LINE_FONT_SCALE = 1.1;
 
 /** The Translate action under a voice note, and then its transcript. */
 export function VoiceTranscript({
@@ -37,20 +24,36 @@ export function VoiceTranscript({
 }) {
   const { t } = useTranslation(["attachments", "common"]);
   const { state, language, ...transcript } = useTranscript(media);
+  const sharesLineWithTime = useWindowDimensions().fontScale <= MAX_SHARED_LINE_FONT_SCALE;
+  const lastLineStyle = [styles.lastLine, sharesLineWithTime && styles.sharedLine];
+
+  function renderAction(icon: IconRole, label: string) {
+    return (
+      <Touchable hitSlop={spacing.sm} onPress={transcript.request} style={lastLineStyle}>
+        <Caption icon={icon} text={label} color={colors.accent} isStrong />
+      </Touchable>
+    );
+  }
 
   return (
     <View aria-live="polite" style={[styles.transcript, { borderTopColor: colors.divider }]}>
+      {state.status === "absent" && renderAction("translate", t("translation.translate"))}
       {state.status === "translating" && (
-        <Caption icon="translate" text={t("translation.translating")} color={colors.caption} />
+        <View style={lastLineStyle}>
+          <Caption icon="translate" text={t("translation.translating")} color={colors.caption} />
+        </View>
       )}
       {state.status === "failed" && (
-        <Caption
-          icon="error"
-          text={describeFinalFailure(state.reason) ?? t("translation.unavailable")}
-          color={colors.error}
-        />
+        <>
+          <Caption
+            icon="error"
+            text={describeTranslationFailure(state.reason)}
+            color={colors.error}
+          />
+          {renderAction("retry", t("common:actions.retry"))}
+        </>
       )}
-      {state.status === "ready" ? (
+      {state.status === "ready" && (
         <>
           <Caption
             icon="translate"
@@ -59,17 +62,6 @@ export function VoiceTranscript({
           />
           <Text color={colors.text}>{state.translation.text || t("translation.noSpeech")}</Text>
         </>
-      ) : (
-        state.status !== "translating" && (
-          <Touchable hitSlop={spacing.sm} onPress={transcript.request} style={styles.action}>
-            <Caption
-              icon={state.status === "failed" ? "retry" : "translate"}
-              text={t(state.status === "failed" ? "common:actions.retry" : "translation.translate")}
-              color={colors.accent}
-              isStrong
-            />
-          </Touchable>
-        )
       )}
       <ExplanationSheet
         isOpen={transcript.isAskingConsent}
@@ -104,7 +96,8 @@ function Caption({ icon, text, color, isStrong }: CaptionProps) {
 
 const styles = StyleSheet.create({
   transcript: { marginTop: spacing.xs, paddingTop: spacing.xxs, borderTopWidth: 1 },
-  action: { alignSelf: "flex-start" },
+  lastLine: { alignSelf: "flex-start" },
+  sharedLine: { marginBottom: -spacing.lg },
   caption: { minHeight: 28, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
 });
