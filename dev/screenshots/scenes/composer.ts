@@ -1,4 +1,5 @@
 import type { Route } from "playwright-core";
+import { firestore } from "../../../functions/src/core/firebase";
 import { drawCafe, drawLibrary } from "../../seed/pictures/indoors";
 import { drawTowerAtNight } from "../../seed/pictures/outdoors";
 import type { Scene, SceneContext } from "../scene";
@@ -55,6 +56,20 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await press(t("actions.retry"));
       await capture("waiting");
+    },
+  },
+  {
+    name: "composer-suspended",
+    login: "elena",
+    async play({ capture, press, t }) {
+      const account = firestore.doc("accounts/elena");
+      await press(t("feed:header.newPost"));
+      await account.update({ status: "suspended" });
+      try {
+        await capture("full");
+      } finally {
+        await account.update({ status: "active" });
+      }
     },
   },
 ];

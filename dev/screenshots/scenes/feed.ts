@@ -5,10 +5,13 @@ import { getSeededIdentity } from "../../seed/students";
 import type { Scene } from "../scene";
 
 const NEW_POST_ID = "post-liwei-umbrella";
+const LISTEN_URL = /Firestore\/Listen/;
+const PICTURE_LOAD_MS = 2000;
 
 async function scrollList(page: Page, distance: number): Promise<void> {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, distance);
+  await page.waitForTimeout(PICTURE_LOAD_MS);
 }
 
 export const scenes: Scene[] = [
@@ -17,6 +20,7 @@ export const scenes: Scene[] = [
     login: "maya",
     async play({ page, capture, press, waitForText, setOnline, t }) {
       await waitForText("Studio deadline survived");
+      await page.waitForTimeout(PICTURE_LOAD_MS);
       await capture("full");
       await scrollList(page, 700);
       await capture("video");
@@ -99,16 +103,25 @@ export const scenes: Scene[] = [
     name: "feed-saved",
     login: "maya",
     path: "/saved",
-    async play({ capture, waitForText }) {
+    async play({ page, capture, waitForText }) {
       await waitForText("Proof by induction");
+      await page.waitForTimeout(PICTURE_LOAD_MS);
       await capture("full");
     },
   },
   {
     name: "feed-saved-empty",
     login: "finn",
-    path: "/saved",
-    async play({ capture, waitForText, t }) {
+    path: "/profile",
+    async play({ page, capture, press, waitForText, setOnline, t }) {
+      await waitForText(t("feed:grid.emptyTitle"));
+      await page.route(LISTEN_URL, (route) => route.abort());
+      await press(t("people:profile.saved"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+      await page.unroute(LISTEN_URL);
+      await setOnline(true);
       await waitForText(t("feed:saved.emptyTitle"));
       await capture("full");
     },

@@ -29,6 +29,22 @@ it("shows a comment written offline as sending, and posts it once after reconnec
   expect(app.getAllByText("Save me a seat")).toHaveLength(1);
 });
 
+it("shows the latest 20 comments, and earlier ones on request", async () => {
+  const { maya, tomas } = await createTestCampus();
+  const post = await createTestPost(maya);
+  for (let createdAt = 1; createdAt <= 21; createdAt += 1) {
+    await createTestComment(maya, post.id, { text: `Comment ${createdAt}`, createdAt });
+  }
+  const app = await renderApp(tomas);
+  await app.press(post.text);
+  await app.findByText("Comment 2");
+  expect(app.queryByText("Comment 1")).not.toBeOnTheScreen();
+
+  await app.press("Show earlier comments");
+
+  expect(await app.findByText("Comment 1")).toBeVisible();
+});
+
 it("refuses a comment of 501 characters and names the limit", async () => {
   const { app } = await openCommentedPost("priya");
 

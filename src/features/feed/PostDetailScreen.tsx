@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
+import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import type { Comment } from "@domain/feed/comment";
 import type { Post } from "@domain/feed/post";
+import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
 import { KeyboardScreen } from "@/components/ui/Screen";
@@ -19,11 +20,10 @@ import { CommentInput } from "./comments/CommentInput";
 import { CommentRow } from "./comments/CommentRow";
 import { getCommentList } from "./comments/commentStore";
 import { PendingCommentRow, usePendingComments } from "./comments/PendingCommentRow";
-import { ListFooter } from "./ListFooter";
 import { ListPlaceholder } from "./ListPlaceholder";
 import { PostLoader } from "./PostLoader";
 
-/** A new comment appears below the card, and must not scroll the card away. */
+/** Earlier comments appear below their button, and must not scroll it away. */
 const KEEP_POSITION = { disabled: true };
 
 export function PostDetailScreen({ route }: ScreenProps<"PostDetail">) {
@@ -41,26 +41,30 @@ function PostWithComments({ post }: { post: Post }) {
   const pendingComments = usePendingComments(post.id, comments.items);
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
-  const cardHeight = useRef(0);
+  const oldestFirst = useMemo(() => [...(comments.items ?? [])].reverse(), [comments.items]);
 
   const listHeader = (
     <>
-      <View onLayout={(event) => (cardHeight.current = event.nativeEvent.layout.height)}>
-        <PostCard
-          post={post}
-          isExpanded
-          isVideoPlaying
-          onPressComments={() => inputRef.current?.focus()}
-          onDeleted={navigation.goBack}
-        />
-      </View>
+      <PostCard
+        post={post}
+        isExpanded
+        isVideoPlaying
+        onPressComments={() => inputRef.current?.focus()}
+        onDeleted={navigation.goBack}
+      />
       <Text role="heading" variant="heading" style={styles.section}>
         {t("comments.title")}
       </Text>
       <FailureNotice reason={comments.failureReason} onRetry={comments.refresh} hasGutter />
-      {pendingComments.map((item) => (
-        <PendingCommentRow key={item.id} item={item} />
-      ))}
+      {comments.hasMore && (
+        <Button
+          size="small"
+          variant="muted"
+          label={t("comments.showEarlier")}
+          onPress={comments.loadMore}
+          style={styles.earlierButton}
+        />
+      )}
     </>
   );
   const placeholder = (
@@ -78,26 +82,29 @@ function PostWithComments({ post }: { post: Post }) {
       {post.hidden && <Notice icon="hide" message={t("post.hidden")} hasGutter />}
       <FlashList
         ref={listRef}
-        data={comments.items}
+        data={oldestFirst}
         keyExtractor={(comment) => comment.id}
         renderItem={({ item }) => <CommentRow comment={item} postAuthorId={post.authorId} />}
         refreshing={comments.isRefreshing}
         onRefresh={comments.refresh}
-        onEndReached={comments.loadMore}
         maintainVisibleContentPosition={KEEP_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}
         ListEmptyComponent={pendingComments.length === 0 ? placeholder : null}
-        ListFooterComponent={<ListFooter hasMore={comments.hasMore} />}
+        ListFooterComponent={
+          <>
+            {pendingComments.map((item) => (
+              <PendingCommentRow key={item.id} item={item} />
+            ))}
+          </>
+        }
       />
       {!post.hidden && (
         <CommentInput
           postId={post.id}
           inputRef={inputRef}
-          onQueued={() =>
-            listRef.current?.scrollToOffset({ offset: cardHeight.current, animated: true })
-          }
+          onQueued={() => listRef.current?.scrollToEnd({ animated: true })}
         />
       )}
     </KeyboardScreen>
@@ -106,4 +113,5 @@ function PostWithComments({ post }: { post: Post }) {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  earlierButton: { alignSelf: "center", marginBottom: spacing.sm },
 });

@@ -16,8 +16,8 @@ export function Scrim({ edge, style, children }: ScrimProps) {
   return (
     <View style={[styles.scrim, style]}>
       <LinearGradient
-        colors={[colors.scrim, colors.backdrop, colors.transparent]}
-        locations={[0, 0.55, 1]}
+        colors={[colors.scrim, colors.mediaControl, colors.transparent]}
+        locations={[0, 0.66, 1]}
         start={{ x: 0.5, y: isTop ? 0 : 1 }}
         end={{ x: 0.5, y: isTop ? 1 : 0 }}
         style={styles.gradient}

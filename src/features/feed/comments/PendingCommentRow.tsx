@@ -7,11 +7,11 @@ import type { QueueItem } from "@/services/queue/queueTypes";
 import { CommentLayout } from "./CommentLayout";
 import { getCommentChannel, type PendingComment } from "./commentStore";
 
-/** The user's queued comments on a post, newest first, without those already in `comments`. */
+/** The user's queued comments on a post, without those already in `comments`. */
 export function usePendingComments(postId: string, comments: Comment[] = []) {
-  return useStore(getCommentChannel(useSession()).store, (state) => state.items)
-    .filter((item) => item.payload.postId === postId && !comments.some(({ id }) => id === item.id))
-    .reverse();
+  return useStore(getCommentChannel(useSession()).store, (state) => state.items).filter(
+    (item) => item.payload.postId === postId && !comments.some(({ id }) => id === item.id),
+  );
 }
 
 export function PendingCommentRow({ item }: { item: QueueItem<PendingComment> }) {
