@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
@@ -45,7 +45,7 @@ export function ConfirmDialog({
         contentContainerStyle={styles.dialog}
       >
         <ThemeContext value={theme}>
-          <View role="alertdialog" style={styles.content}>
+          <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
@@ -54,7 +54,7 @@ export function ConfirmDialog({
             </Text>
             <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
             <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
-          </View>
+          </ScrollView>
         </ThemeContext>
       </Modal>
     </Portal>
@@ -62,7 +62,12 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dialog: { margin: spacing.xl, borderRadius: radii.media, backgroundColor: colors.surface },
+  dialog: {
+    flexShrink: 1,
+    margin: spacing.xl,
+    borderRadius: radii.media,
+    backgroundColor: colors.surface,
+  },
   content: { gap: spacing.sm, padding: spacing.xl },
   message: { marginBottom: spacing.md },
 }));
