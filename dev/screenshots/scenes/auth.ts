@@ -1,7 +1,19 @@
 import { randomInt } from "node:crypto";
+import { firestore } from "../../../functions/src/core/firebase";
 import { readLatestCode } from "../../accounts/inbox";
+import { NORTHFIELD } from "../../seed/students";
 import { linkSceneDevices } from "../sceneDevices";
 import type { Scene, SceneContext } from "../scene";
+
+const ONBOARDING_DOMAIN = "hillcrest.example";
+
+/** New users join a university of their own, so that no other scene shows them. */
+async function writeOnboardingUniversity(): Promise<void> {
+  const { campusCenter, timeZone } = NORTHFIELD;
+  await firestore
+    .doc("universities/hillcrest")
+    .set({ name: "Hillcrest College", emailDomains: [ONBOARDING_DOMAIN], campusCenter, timeZone });
+}
 
 async function requestCode({ page, t, press, waitForText }: SceneContext, email: string) {
   await page.getByLabel(t("auth:welcome.email")).fill(email);
@@ -20,7 +32,7 @@ async function playOnboarding(context: SceneContext): Promise<void> {
   const getField = (name: "name" | "handle" | "faculty") =>
     page.getByLabel(t(`auth:onboarding.details.${name}`), { exact: true });
 
-  await enterCode(context, await requestCode(context, `${handle}@lakeside.example`));
+  await enterCode(context, await requestCode(context, `${handle}@${ONBOARDING_DOMAIN}`));
   await waitForText(t("auth:onboarding.details.title"));
   await capture("details-empty");
   await getField("handle").fill("maya");
@@ -75,5 +87,5 @@ export const scenes: Scene[] = [
       await capture("device-limit");
     },
   },
-  { name: "onboarding", login: null, play: playOnboarding },
+  { name: "onboarding", login: null, prepare: writeOnboardingUniversity, play: playOnboarding },
 ];

@@ -7,9 +7,10 @@ export const scenes: Scene[] = [
   {
     name: "settings",
     login: "ruth",
-    path: "/settings",
+    path: "/profile",
     async play({ page, t, capture, press, waitForText, setOnline }) {
       const pressRow = (title: string) => press(new RegExp(title));
+      await press(t("settings:title"));
       await waitForText(t("settings:messagePolicy.title"));
       await capture("full");
       await pressRow(t("settings:profileVisibility.title"));
@@ -39,9 +40,10 @@ export const scenes: Scene[] = [
   {
     name: "devices",
     login: "marcus",
-    path: "/settings",
+    path: "/profile",
     prepare: () => linkSceneDevices("marcus"),
     async play({ page, t, capture, press, waitForText, setOnline }) {
+      await press(t("settings:title"));
       await waitForText(t("settings:messagePolicy.title"));
       await setOnline(false);
       await press(new RegExp(t("settings:devices.title")));
@@ -56,7 +58,7 @@ export const scenes: Scene[] = [
       await page.route("**/revokeDevice", (route) => route.abort());
       await press(t("settings:devices.signOut", { name: "iPad Air" }));
       await capture("confirm");
-      await press(t("settings:signOut.action"));
+      await press(t("settings:devices.confirm"));
       await waitForText(t("failures.offline"));
       await capture("error");
     },

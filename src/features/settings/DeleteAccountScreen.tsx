@@ -49,6 +49,14 @@ export function DeleteAccountScreen() {
   const footer = (
     <>
       <FailureNotice reason={deletion.failureReason} />
+      <TextField
+        label={t("confirmationLabel", { word })}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
       <Button
         label={t("confirm")}
         variant="danger"
@@ -73,14 +81,6 @@ export function DeleteAccountScreen() {
         ))}
       </ListGroup>
       {isSuspended && <Notice icon="suspended" message={t("suspensionStays")} />}
-      <TextField
-        label={t("confirmationLabel", { word })}
-        value={typedWord}
-        onChangeText={setTypedWord}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
     </ScrollScreen>
   );
 }

@@ -48,7 +48,7 @@ export function OtherDeviceRow({ device }: { device: Device }) {
         isOpen={isConfirming}
         title={t("devices.confirmTitle", { name })}
         message={t("devices.confirmMessage")}
-        confirmLabel={t("signOut.action")}
+        confirmLabel={t("devices.confirm")}
         onConfirm={revocation.run}
         onClose={() => setIsConfirming(false)}
       />

@@ -14,7 +14,7 @@ export type SettingsRoutes = {
 
 export const settingsFeature: Feature<keyof SettingsRoutes> = {
   screens: {
-    Settings: { component: SettingsScreen, path: "settings" },
+    Settings: { component: SettingsScreen },
     LinkedDevices: { component: LinkedDevicesScreen },
     DataUse: { component: DataUseScreen },
     DeleteAccount: { component: DeleteAccountScreen },

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SuspensionNotice } from "@/components/people/SuspensionNotice";
 import { Button } from "@/components/ui/Button";
+import { ColorBlock } from "@/components/ui/ColorBlock";
 import { FailureNotice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { AvatarPicker } from "@/features/profile/AvatarPicker";
@@ -45,30 +46,31 @@ export function AvatarStep({ onDone }: OnboardingStepProps) {
   return (
     <OnboardingPage step="avatar" footer={footer}>
       <SuspensionNotice hasGutter={false} />
-      <View style={styles.card}>
-        <AvatarPicker draft={draft} />
-        {user && (
-          <View>
-            <Text variant="subtitle" align="center">
-              {user.displayName}
-            </Text>
-            <Text tone="onSurfaceCaption" align="center">
-              @{user.handle}
-            </Text>
-          </View>
-        )}
-      </View>
+      <ColorBlock accent="lime" style={styles.block}>
+        <View style={styles.card}>
+          <AvatarPicker draft={draft} />
+          {user && (
+            <View>
+              <Text variant="subtitle" align="center">
+                {user.displayName}
+              </Text>
+              <Text tone="onSurfaceCaption" align="center">
+                @{user.handle}
+              </Text>
+            </View>
+          )}
+        </View>
+      </ColorBlock>
     </OnboardingPage>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  block: { flexGrow: 1, justifyContent: "center", padding: spacing.xl, borderRadius: radii.media },
   card: {
-    flexGrow: 1,
-    justifyContent: "center",
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radii.media,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
   },
 }));
