@@ -4,7 +4,7 @@ import { uploadSeedPicture, type SeedPictureName } from "./seedMedia";
 const PROFILES: [handle: string, cover: SeedPictureName, links: string[]][] = [
   ["maya", "towerDay", ["https://maya.example", "https://climb.example"]],
   ["tomas", "rooftop", ["https://notes.example/tomas"]],
-  ["priya", "towerDusk", ["https://priyabuilds.example", "https://studio.example/year-2"]],
+  ["priya", "towerDusk", ["https://priyabuilds.example", "https://studio.example"]],
   ["jonas", "nightSky", ["https://telescope.northfield.example"]],
   ["amara", "library", []],
   ["liwei", "noodles", []],

@@ -5,7 +5,7 @@ import { getBlockId } from "@domain/friends/relationship";
 import { openDirectConversation } from "@/features/chats/conversations";
 import { createMessageFields } from "../../dev/seed/chatWriters";
 import { firestore } from "../../functions/src/core/firebase";
-import { createTestDirectChat } from "../support/chatFactories";
+import { createTestDirectChat, createTestGroup, createTestMessage } from "../support/chatFactories";
 import { connectAs, matchRefusal, openTestSession } from "../support/clients";
 import { createTestBlock, createTestCampus, createTestId } from "../support/factories";
 import { createTestPost } from "../support/feedFactories";
@@ -81,4 +81,18 @@ it("takes A's post from B's open feed, and gives it back after the unblock", asy
 
   await firestore.doc(`blocks/${getBlockId(maya.userId, tomas.userId)}`).delete();
   expect(await app.findByText("Library is packed today")).toBeOnTheScreen();
+});
+
+it("keeps their shared group, without A's messages for B", async () => {
+  const { maya, tomas, priya } = await createTestCampus();
+  const group = await createTestGroup([maya, tomas, priya]);
+  await createTestMessage(group, maya, "Who took my oat milk");
+  await createTestMessage(group, priya, "Bins go out tonight");
+  const app = await renderAppAt(`chats/${group.id}`, tomas);
+  await app.findByText("Who took my oat milk");
+
+  await createTestBlock(maya, tomas);
+
+  await waitUntil(() => expect(app.queryByText("Who took my oat milk")).toBeNull());
+  expect(app.getByText("Bins go out tonight")).toBeOnTheScreen();
 });

@@ -78,6 +78,13 @@ describe("requestFriendship", () => {
     await expect(sendRequest(maya, maya)).rejects.toMatchObject(matchRefusal("invalidInput"));
   });
 
+  it("refuses a caller who has no name yet", async () => {
+    const { maya, tomas } = await createTestCampus();
+    await firestore.doc(`users/${maya.userId}`).delete();
+
+    await expect(sendRequest(maya, tomas)).rejects.toMatchObject(matchRefusal("forbidden"));
+  });
+
   it("refuses a suspended user", async () => {
     const { maya, tomas } = await createTestCampus();
     await suspendTestUser(maya);

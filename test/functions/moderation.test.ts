@@ -29,7 +29,7 @@ import { waitUntil } from "../support/waitUntil";
 const services = { mediaStorage: createDiskMediaStorage(getBackendAddress()) };
 const resolveReports = createResolveReports(services);
 
-function resolve(moderator: TestUser, target: ReportTarget, decision: Decision) {
+function submitDecision(moderator: TestUser, target: ReportTarget, decision: Decision) {
   return runCallable(resolveReports, moderator, { ...target, decision });
 }
 
@@ -106,7 +106,7 @@ describe("a report", () => {
     await removeMedia(services, tomas.userId, [photo]);
     expect(await isMediaStored(photo)).toBe(true);
 
-    await resolve(ruth, target, "dismiss");
+    await submitDecision(ruth, target, "dismiss");
     await waitUntil(async () => expect(await isMediaStored(photo)).toBe(false));
   });
 });
@@ -129,7 +129,7 @@ describe("auto-hide", () => {
   it("is undone by a dismissal", async () => {
     const { ruth, target, postPath } = await createThriceReportedPost();
 
-    await resolve(ruth, target, "dismiss");
+    await submitDecision(ruth, target, "dismiss");
 
     expect(await readField(postPath, "hidden")).toBe(false);
   });
@@ -137,7 +137,7 @@ describe("auto-hide", () => {
   it("does not let a dismissal restore a post that a moderator hid", async () => {
     const { ruth, target, postPath } = await createThriceReportedPost({ hidden: true });
 
-    await resolve(ruth, target, "dismiss");
+    await submitDecision(ruth, target, "dismiss");
 
     expect(await readField(postPath, "hidden")).toBe(true);
   });
@@ -147,14 +147,18 @@ describe("resolveReports", () => {
   it("refuses a member", async () => {
     const { priya, target } = await createReportedPost();
 
-    await expect(resolve(priya, target, "hide")).rejects.toMatchObject(matchRefusal("forbidden"));
+    await expect(submitDecision(priya, target, "hide")).rejects.toMatchObject(
+      matchRefusal("forbidden"),
+    );
   });
 
   it("refuses another university's moderator", async () => {
     const { target } = await createReportedPost();
     const { ruth } = await createModeratedCampus();
 
-    await expect(resolve(ruth, target, "hide")).rejects.toMatchObject(matchRefusal("notFound"));
+    await expect(submitDecision(ruth, target, "hide")).rejects.toMatchObject(
+      matchRefusal("notFound"),
+    );
   });
 
   it("refuses a moderator the reports about themself", async () => {
@@ -162,20 +166,24 @@ describe("resolveReports", () => {
     const target = createTarget("user", ruth.userId);
     await createTestReport(maya, target);
 
-    await expect(resolve(ruth, target, "dismiss")).rejects.toMatchObject(matchRefusal("notFound"));
+    await expect(submitDecision(ruth, target, "dismiss")).rejects.toMatchObject(
+      matchRefusal("notFound"),
+    );
   });
 
   it("refuses a second decision on the same reports", async () => {
     const { ruth, target } = await createReportedPost();
-    await resolve(ruth, target, "dismiss");
+    await submitDecision(ruth, target, "dismiss");
 
-    await expect(resolve(ruth, target, "hide")).rejects.toMatchObject(matchRefusal("notFound"));
+    await expect(submitDecision(ruth, target, "hide")).rejects.toMatchObject(
+      matchRefusal("notFound"),
+    );
   });
 
   it("marks the report as actioned", async () => {
     const { ruth, target, reportId } = await createReportedPost();
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     expect(await readField(`reports/${reportId}`, "state")).toBe("actioned");
   });
@@ -183,7 +191,7 @@ describe("resolveReports", () => {
   it("records who decided what", async () => {
     const { university, ruth, tomas, target } = await createReportedPost();
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     const actions = firestore.collection("moderationActions");
     const { docs } = await actions.where("universityId", "==", university.id).get();
@@ -198,7 +206,7 @@ describe("resolveReports", () => {
     const target = createTarget("comment", (await createTestComment(tomas, post.id)).id, post.id);
     await createTestReport(maya, target);
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     expect(await readField(`posts/${post.id}/comments/${target.targetId}`, "hidden")).toBe(true);
   });
@@ -208,7 +216,7 @@ describe("resolveReports", () => {
     const target = createTarget("plan", (await createTestPlan(tomas)).id);
     await createTestReport(maya, target);
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     expect(await readField(`plans/${target.targetId}`, "hidden")).toBe(true);
   });
@@ -217,7 +225,7 @@ describe("resolveReports", () => {
     const { maya, ruth, target, contentKey } = await createMessageTarget();
     await createTestReport(maya, target, { contentKey });
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     expect(await readField(getMessagePath(target.parentId, target.targetId), "kind")).toBe(
       "deleted",
@@ -230,7 +238,7 @@ describe("resolveReports", () => {
     const target = createTarget("user", tomas.userId);
     await createTestReport(maya, target);
 
-    await resolve(ruth, target, "hide");
+    await submitDecision(ruth, target, "hide");
 
     expect(await readField(`profiles/${tomas.userId}`, "headline")).toBe("");
   });
@@ -240,7 +248,7 @@ describe("a suspension", () => {
   it("lasts seven days and carries the reported reason", async () => {
     const { ruth, tomas, target } = await createReportedPost();
 
-    await resolve(ruth, target, "suspendForWeek");
+    await submitDecision(ruth, target, "suspendForWeek");
 
     const account = await readAccount(tomas);
     expect(account).toMatchObject({ status: "suspended", suspensionReason: "harassment" });
@@ -251,7 +259,7 @@ describe("a suspension", () => {
     const { ruth, tomas, target, postPath } = await createReportedPost();
     await firestore.doc(postPath).delete();
 
-    await resolve(ruth, target, "suspendPermanently");
+    await submitDecision(ruth, target, "suspendPermanently");
 
     expect(await readAccount(tomas)).toMatchObject({ status: "suspended", suspendedUntil: null });
   });
@@ -260,7 +268,7 @@ describe("a suspension", () => {
     const { ruth, tomas, target } = await createReportedPost();
     await suspendTestUser(tomas);
 
-    await resolve(ruth, target, "suspendForWeek");
+    await submitDecision(ruth, target, "suspendForWeek");
 
     expect((await readAccount(tomas)).suspendedUntil).toBeNull();
   });
@@ -269,7 +277,7 @@ describe("a suspension", () => {
     const { ruth, tomas, target } = await createReportedPost();
     await firestore.doc(`accounts/${tomas.userId}`).update({ status: "deleted" });
 
-    await resolve(ruth, target, "suspendForWeek");
+    await submitDecision(ruth, target, "suspendForWeek");
 
     expect((await readAccount(tomas)).status).toBe("deleted");
   });

@@ -23,6 +23,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "moderation-offline",
+    login: "ruth",
+    path: "/profile",
+    async play({ capture, press, setOnline, waitForText, t }) {
+      await waitForText("Student Services");
+      await capture("profile");
+      await setOnline(false);
+      await press(t("moderation:queue.title"));
+      await capture("loading");
+    },
+  },
+  {
     name: "moderation-empty",
     login: "marcus",
     path: "/moderation",

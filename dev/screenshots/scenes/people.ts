@@ -120,4 +120,17 @@ export const scenes: Scene[] = [
       await capture("uncached");
     },
   },
+  {
+    name: "profile-loading",
+    login: "finn",
+    path: "/search",
+    async play({ capture, page, waitForText, t }) {
+      await waitForText(t("people:search.prompt.title"));
+      await page.route("**/Listen/**", () => {});
+      await page.getByLabel(t("people:search.label")).fill("hana");
+      // The row has no name, since its user never loads.
+      await page.getByRole("button", { name: /^$/ }).last().click();
+      await capture("skeleton");
+    },
+  },
 ];

@@ -22,12 +22,14 @@ function getFriendshipReference(userId: string, otherUserId: string) {
 
 /** Reads in `transaction`, so that no friendship is made across a block or deletion in progress. */
 async function readFriendStatus(transaction: Transaction, account: Account, otherUserId: string) {
-  const [friendship, otherUser, ...blocks] = await Promise.all([
+  const [friendship, user, otherUser, ...blocks] = await Promise.all([
     transaction.get(getFriendshipReference(account.id, otherUserId)),
+    transaction.get(firestore.doc(`users/${account.id}`)),
     transaction.get(firestore.doc(`users/${otherUserId}`)),
     transaction.get(firestore.doc(`blocks/${getBlockId(account.id, otherUserId)}`)),
     transaction.get(firestore.doc(`blocks/${getBlockId(otherUserId, account.id)}`)),
   ]);
+  if (!user.exists) throw createRefusal("forbidden", "the caller has not finished onboarding");
   const isVisible =
     otherUser.get("universityId") === account.universityId && !blocks.some((block) => block.exists);
   if (!isVisible) throw createRefusal("notFound", `userId ${otherUserId} was not found`);

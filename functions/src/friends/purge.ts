@@ -1,28 +1,27 @@
-import { getBlockId } from "@domain/friends/relationship";
+import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
 import { firestore } from "../core/firebase";
 import { listBlockedEitherWay } from "../core/relationships";
 import { getHiddenUserReference } from "./blocks";
 
 /** Removes the user from search and ends their friendships and requests. */
 export async function withdrawFriendsData(userId: string): Promise<void> {
-  const friendships = await firestore
-    .collection("friendships")
-    .where("userIds", "array-contains", userId)
-    .get();
-  const batch = firestore.batch().delete(firestore.doc(`userSearchEntries/${userId}`));
-  friendships.docs.forEach((friendship) => batch.delete(friendship.ref));
-  await batch.commit();
+  await firestore.doc(`userSearchEntries/${userId}`).delete();
+  await deleteMatchingDocuments(
+    firestore.collection("friendships").where("userIds", "array-contains", userId),
+  );
 }
 
 export async function purgeFriendsData(userId: string): Promise<void> {
   await withdrawFriendsData(userId);
-  const batch = firestore.batch();
-  for (const otherUserId of await listBlockedEitherWay(userId)) {
-    batch
-      .delete(firestore.doc(`blocks/${getBlockId(userId, otherUserId)}`))
-      .delete(firestore.doc(`blocks/${getBlockId(otherUserId, userId)}`))
-      .delete(getHiddenUserReference(userId, otherUserId))
-      .delete(getHiddenUserReference(otherUserId, userId));
+  const otherUserIds = [...(await listBlockedEitherWay(userId))];
+  for (const field of ["blockerId", "blockedId"]) {
+    await deleteMatchingDocuments(firestore.collection("blocks").where(field, "==", userId));
   }
-  await batch.commit();
+  // `syncBlock` would do this too, but only after the purge has finished.
+  await Promise.all(
+    otherUserIds.flatMap((otherUserId) => [
+      getHiddenUserReference(userId, otherUserId).delete(),
+      getHiddenUserReference(otherUserId, userId).delete(),
+    ]),
+  );
 }

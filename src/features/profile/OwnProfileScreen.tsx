@@ -47,7 +47,7 @@ export function OwnProfileScreen() {
         <OfflineNotice hasGutter={false} />
         <FailureNotice reason={failureReason} onRetry={reload} />
         <SuspensionNotice hasGutter={false} />
-        {profile && <ProfileStats profile={profile} />}
+        <ProfileStats userId={user.id} profile={profile} />
         <PendingWork />
       </ProfileSummary>
     </>

@@ -9,27 +9,35 @@ import { useSession } from "@/hooks/contexts";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
+const UNKNOWN_VALUE = "–";
+
+interface ProfileStatsProps {
+  userId: string;
+  /** Undefined while it loads. The card keeps its height, so that the grid below does not jump. */
+  profile: Profile | undefined;
+}
+
 /** Friends, tokens and this week's rank. On the user's own profile each opens its screen. */
-export function ProfileStats({ profile }: { profile: Profile }) {
+export function ProfileStats({ userId, profile }: ProfileStatsProps) {
   const { t, i18n } = useTranslation("people");
   const styles = useStyles();
   const navigation = useNavigation();
-  const isOwn = useSession().userId === profile.id;
-  const rank = useWeeklyRank(profile.id);
+  const isOwn = useSession().userId === userId;
+  const rank = useWeeklyRank(userId);
   return (
     <View style={styles.stats}>
       <Stat
-        value={profile.friendCount.toLocaleString(i18n.language)}
+        value={profile?.friendCount.toLocaleString(i18n.language) ?? UNKNOWN_VALUE}
         label={t("profile.stats.friends")}
         onPress={isOwn ? () => navigation.navigate("Friends") : undefined}
       />
       <Stat
-        value={profile.tokenBalance.toLocaleString(i18n.language)}
+        value={profile?.tokenBalance.toLocaleString(i18n.language) ?? UNKNOWN_VALUE}
         label={t("profile.stats.tokens")}
         onPress={isOwn ? () => navigation.navigate("TokenHistory") : undefined}
       />
       <Stat
-        value={rank ? t("profile.stats.rankValue", { rank }) : "–"}
+        value={rank ? t("profile.stats.rankValue", { rank }) : UNKNOWN_VALUE}
         label={t("profile.stats.rank")}
         onPress={() => navigation.navigate("Ranking")}
       />

@@ -51,7 +51,8 @@ export function ProfileSummary({ user, profile, action, children }: ProfileSumma
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  nameRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  names: { flex: 1 },
+  nameRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: spacing.sm },
+  // With large text the action moves to a line of its own.
+  names: { flexGrow: 1, flexBasis: "55%" },
   links: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

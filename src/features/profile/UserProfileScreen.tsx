@@ -41,7 +41,7 @@ function UserProfile({ userId }: { userId: string }) {
         <OfflineNotice hasGutter={false} />
         <FailureNotice reason={failureReason} onRetry={reload} />
         {!isOwn && <ProfileActions user={user} />}
-        {profile && <ProfileStats profile={profile} />}
+        {!isLocked && <ProfileStats userId={userId} profile={profile} />}
       </ProfileSummary>
     </>
   );
