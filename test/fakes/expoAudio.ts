@@ -15,6 +15,8 @@ function createInitialState() {
     /** What a running recorder reports. */
     durationMillis: 0,
     metering: -20,
+    /** The recorder that was created last. */
+    recorder: null as { isRecording: boolean } | null,
     players: [] as FakeAudioPlayer[],
   };
 }
@@ -58,6 +60,7 @@ export function createFakeRecorder() {
       metering: fakeAudio.metering,
     }),
   };
+  fakeAudio.recorder = recorder;
   return recorder;
 }
 

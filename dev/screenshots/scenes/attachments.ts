@@ -64,23 +64,24 @@ export const scenes: Scene[] = [
     name: "voice-recorder",
     ...VISIT,
     prepare: writeChat,
-    async play({ page, capture, press, waitForText, t }) {
+    async play({ page, capture, press, t }) {
       const microphone = page.getByRole("button", { name: t("attachments:recorder.record") });
-      await press(t("attachments:recorder.record"));
+      const timer = page.getByRole("timer").filter({ hasText: /0:0[2-9]/ });
+      await microphone.press("Enter");
       await capture("denied");
       await press(t("actions.notNow"));
       await page.context().grantPermissions(["microphone"]);
       await microphone.hover();
       await page.mouse.down();
-      await waitForText("0:02");
+      await timer.waitFor();
       await capture("held");
       await page.mouse.up();
       await page
         .getByRole("button", { name: t("attachments:voice.play") })
         .nth(1)
         .waitFor();
-      await microphone.click();
-      await waitForText("0:02");
+      await microphone.press("Enter");
+      await timer.waitFor();
       await capture("hands-free");
       await press(t("attachments:recorder.discard"));
     },

@@ -91,6 +91,17 @@ describe("recording", () => {
     await waitFor(() => expect(fakeAudio.mode.allowsRecording).toBe(false));
   });
 
+  it("does not start during a call", async () => {
+    const app = await renderMayaChat();
+    await app.press("Audio call");
+    await app.press("Minimise call");
+
+    await app.press("Record a voice note");
+
+    expect(await app.findByText(/until your call ends/)).toBeOnTheScreen();
+    expect(fakeAudio.recorder.isRecording).toBe(false);
+  });
+
   it("leads to the system settings when the microphone is refused", async () => {
     fakeAudio.isMicrophoneGranted = false;
     const app = await renderMayaChat();
@@ -120,6 +131,18 @@ describe("playback", () => {
     await app.press(/^Playback speed/);
 
     expect(fakeAudio.players).toMatchObject([{ currentTime: 5, playbackRate: 1.5 }]);
+  });
+
+  it("stops a hands-free recording, and keeps it", async () => {
+    await createTestMessage(conversation, tomas, await uploadSpanishVoiceNote(tomas.userId));
+    const app = await renderMayaChat();
+    await app.press("Record a voice note");
+    await app.findByText("0:03");
+
+    await app.press("Play voice note");
+
+    await waitFor(() => expect(fakeAudio.recorder.isRecording).toBe(false));
+    expect(app.getByLabelText("Send voice note")).toBeOnTheScreen();
   });
 
   it("stops when the user leaves the chat", async () => {

@@ -15,6 +15,12 @@ export function useHoldGesture(recorder: VoiceRecorderControls) {
     slideDistance.set(0);
   }
 
+  /** The system took the touch, for example for its permission prompt. */
+  function handleInterruption(): void {
+    if (recorder.status === "starting") recorder.discard();
+    else recorder.stop();
+  }
+
   const gesture = Gesture.Pan()
     .withTestId("holdToRecord")
     .runOnJS(true)
@@ -29,9 +35,9 @@ export function useHoldGesture(recorder: VoiceRecorderControls) {
     .onFinalize(({ state, translationX }) => {
       if (!isHeld) return;
       endHold();
-      if (-translationX >= CANCEL_DISTANCE || recorder.status === "starting") recorder.discard();
-      else if (state === State.CANCELLED) recorder.stop();
-      else if (recorder.status === "recording") recorder.send();
+      if (-translationX >= CANCEL_DISTANCE) recorder.discard();
+      else if (state === State.CANCELLED) handleInterruption();
+      else if (recorder.status !== "stopped") recorder.send();
     });
 
   function startHold(): void {

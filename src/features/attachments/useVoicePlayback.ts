@@ -7,6 +7,7 @@ import { getMediaUri } from "@/services/media/downloadMedia";
 import { findStagedUri } from "@/services/media/stagedMedia";
 import type { Session } from "@/services/session/session";
 import type { AttachmentSource } from "./attachmentTypes";
+import { useCallGuard } from "./useCallGuard";
 import { getVoicePlayback } from "./voicePlayback";
 
 async function loadSourceUri(session: Session, source: AttachmentSource): Promise<string> {
@@ -24,15 +25,16 @@ export function useVoicePlayback(messageId: string, source: AttachmentSource) {
     state.current?.noteId === messageId ? state.current : null,
   );
   const rate = useStore(playback.store, (state) => state.rate);
+  const runOutsideCall = useCallGuard();
   const note = { id: messageId, loadUri: () => loadSourceUri(session, source) };
 
   return {
     status: current?.status ?? ("idle" as const),
     positionSec: current?.positionSec ?? 0,
     rate,
-    play: () => void playback.play(note),
+    play: () => runOutsideCall(() => void playback.play(note)),
     pause: playback.pause,
-    seek: (positionSec: number) => void playback.seek(note, positionSec),
+    seek: (positionSec: number) => runOutsideCall(() => void playback.seek(note, positionSec)),
     cycleRate: playback.cycleRate,
   };
 }

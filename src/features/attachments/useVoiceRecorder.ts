@@ -9,6 +9,7 @@ import { useSession } from "@/hooks/contexts";
 import { getFailureReason } from "@/services/firebase/failureReason";
 import { playImpactHaptic } from "@/services/haptics";
 import type { AttachHandler } from "./attachmentTypes";
+import { useCallGuard } from "./useCallGuard";
 import { getVoicePlayback } from "./voicePlayback";
 import { createVoiceRecording, RECORDING_OPTIONS } from "./voiceRecording";
 
@@ -18,24 +19,28 @@ export function useVoiceRecorder(onAttach: AttachHandler) {
   const showToast = useToast();
   const navigation = useNavigation();
   const session = useSession();
+  const playback = getVoicePlayback(session);
+  const runOutsideCall = useCallGuard();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const recording = useMemo(() => createVoiceRecording(recorder, session), [recorder, session]);
   const status = useStore(recording.store, (state) => state.status);
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
 
-  // A call, another screen or another app stops the recording without losing it.
+  // Another screen, another app or playing a note stops the recording without losing it.
   useEffect(() => {
     if (status !== "recording") return;
     const stopRecording = () => void recording.stop();
     const unsubscribeFromBlur = navigation.addListener("blur", stopRecording);
+    const unsubscribeFromPlayback = playback.store.subscribe(stopRecording);
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "background") stopRecording();
     });
     return () => {
       unsubscribeFromBlur();
+      unsubscribeFromPlayback();
       subscription.remove();
     };
-  }, [navigation, recording, status]);
+  }, [navigation, playback, recording, status]);
 
   // A layout effect is cleaned up before `useAudioRecorder` releases the recorder.
   useLayoutEffect(() => () => void recording.discard(), [recording]);
@@ -46,17 +51,19 @@ export function useVoiceRecorder(onAttach: AttachHandler) {
     else showToast(t(reason === "recordingTooShort" ? "recorder.tooShort" : "recorder.failed"));
   }
 
+  function startRecording(): void {
+    Keyboard.dismiss();
+    playback.stop();
+    playImpactHaptic();
+    recording.start().catch(showFailure);
+  }
+
   return {
     store: recording.store,
     status,
     isMicrophoneDenied,
     dismissDenial: () => setIsMicrophoneDenied(false),
-    start(): void {
-      Keyboard.dismiss();
-      getVoicePlayback(session).stop();
-      playImpactHaptic();
-      recording.start().catch(showFailure);
-    },
+    start: () => runOutsideCall(startRecording),
     stop(): void {
       recording.stop().catch(showFailure);
     },
