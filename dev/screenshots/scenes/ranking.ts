@@ -1,9 +1,22 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { firestore } from "../../../functions/src/core/firebase";
-import type { Scene } from "../scene";
+import type { Scene, SceneContext } from "../scene";
 
-function changeBalance(userId: string, amount: number) {
-  return firestore.doc(`accounts/${userId}`).update({ tokenBalance: FieldValue.increment(amount) });
+const AWARD_INTERVAL_MS = 1000;
+
+/** Each rise of the balance extends the celebration, so that it outlasts the capture. */
+async function captureCelebration({ capture, waitForText }: SceneContext): Promise<void> {
+  const account = firestore.doc("accounts/maya");
+  const tokenBalance: number = (await account.get()).get("tokenBalance");
+  const raiseBalance = () => account.update({ tokenBalance: FieldValue.increment(5) });
+  const timer = setInterval(() => void raiseBalance(), AWARD_INTERVAL_MS);
+  try {
+    await waitForText(/^\+\d+ \w+$/);
+    await capture("celebration");
+  } finally {
+    clearInterval(timer);
+    await account.update({ tokenBalance });
+  }
 }
 
 export const scenes: Scene[] = [
@@ -11,17 +24,14 @@ export const scenes: Scene[] = [
     name: "ranking",
     login: "maya",
     path: "/ranking",
-    async play({ capture, page, press, waitForText, t }) {
+    async play(context) {
+      const { capture, press, waitForText, t } = context;
       await waitForText("Tomás");
       await capture("week");
       await press(t("tokens:history.title"));
       await waitForText(t("tokens:awards.daily_open.event"));
       await capture("history");
-      // The celebration outlasts the capture only if the page's timers are stopped.
-      await page.evaluate("window.setTimeout = () => 0");
-      await changeBalance("maya", 5);
-      await page.getByText(t("tokens:earned", { count: 5 }), { exact: true }).waitFor();
-      await capture("celebration").finally(() => changeBalance("maya", -5));
+      await captureCelebration(context);
     },
   },
   {

@@ -30,6 +30,6 @@ export function PlanHero({ plan, state }: { plan: Plan; state: PlanState }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 260, padding: spacing.lg, borderRadius: radii.media },
+  hero: { minHeight: 300, padding: spacing.lg, borderRadius: radii.media },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.sm },
 });
