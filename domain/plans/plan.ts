@@ -73,7 +73,7 @@ export function listChatMemberIds(plan: Pick<Plan, "hostId" | "attendeeIds">): s
   return [plan.hostId, ...plan.attendeeIds].slice(0, MAX_MEMBER_COUNT);
 }
 
-export type Participation = "host" | "attendee" | "none";
+type Participation = "host" | "attendee" | "none";
 
 export function getParticipation(plan: Plan, userId: string): Participation {
   if (plan.hostId === userId) return "host";

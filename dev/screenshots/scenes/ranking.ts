@@ -1,5 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { getRankingPath, getWeekPeriod } from "@domain/tokens/ranking";
 import { firestore } from "../../../functions/src/core/firebase";
+import { rebuildLeaders } from "../../../functions/src/tokens/scores";
+import { LAKESIDE } from "../../seed/students";
 import type { Scene, SceneContext } from "../scene";
 
 const AWARD_INTERVAL_MS = 1000;
@@ -41,6 +44,11 @@ export const scenes: Scene[] = [
     async play({ capture, press, setOnline, waitForText, t }) {
       await waitForText("Marcus");
       await capture("week");
+      const week = getWeekPeriod(Date.now(), LAKESIDE.timeZone);
+      const ranking = firestore.doc(getRankingPath(LAKESIDE.id, week));
+      await ranking.set({ leaders: [] });
+      await waitForText(t("tokens:ranking.emptyWeek"));
+      await capture("empty").finally(() => rebuildLeaders(ranking));
       await setOnline(false);
       await press(t("tokens:ranking.allTime"));
       await capture("offline-loading");

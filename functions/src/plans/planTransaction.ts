@@ -5,7 +5,7 @@ import { getPlanState, planSchema, type Plan } from "@domain/plans/plan";
 import { firestore } from "../core/firebase";
 import { syncPlanConversation } from "./planConversation";
 
-export function getPlanReference(planId: string) {
+function getPlanReference(planId: string) {
   return firestore.doc(`plans/${planId}`);
 }
 

@@ -1,7 +1,7 @@
 import { requestForegroundPermissionsAsync } from "expo-location";
 import { parseDocument } from "@domain/documents";
 import { planSchema } from "@domain/plans/plan";
-import { SECOND_MS } from "@domain/time";
+import { MINUTE_MS } from "@domain/time";
 import { firestore } from "../../../functions/src/core/firebase";
 import { formatPickerText } from "../../../test/fakes/FakeDateTimePicker";
 import { createTestCampus } from "../../../test/support/factories";
@@ -86,12 +86,13 @@ it("queues a plan offline and publishes it on reconnect", async () => {
 
 it("keeps a queued plan whose start has passed as a draft that can be published later", async () => {
   const { app, maya } = await openFilledForm();
-  const startsAt = Date.now() + 5 * SECOND_MS;
+  const startsAt = Date.now() - MINUTE_MS;
   app.setOnline(false);
+  const clock = jest.spyOn(Date, "now").mockReturnValue(startsAt - MINUTE_MS);
   await app.type("Starts", formatPickerText(startsAt));
   await app.press("Publish plan");
   await app.findByText("Queued");
-  await waitUntil(() => expect(Date.now()).toBeGreaterThan(startsAt));
+  clock.mockRestore();
 
   app.setOnline(true);
   await app.findByText(/Its start passed before it could be published/);

@@ -1,6 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useMemo } from "react";
+import { useStore } from "zustand";
 import { useSession } from "@/hooks/contexts";
-import { useRemoteValue } from "@/hooks/useRemoteValue";
 import { createRemoteStanding } from "./rankingQueries";
 import { useWeekPeriod } from "./useWeekPeriod";
 
@@ -12,6 +13,8 @@ export function useWeeklyRank(userId: string): number | null | undefined {
     () => createRemoteStanding(session, period, userId),
     [session, period, userId],
   );
-  const standing = useRemoteValue(remoteStanding).value;
+  // Others pass the user without changing the user's score, so each focus counts the rank again.
+  useFocusEffect(remoteStanding.retain);
+  const standing = useStore(remoteStanding.store).value;
   return standing && standing.rank;
 }
