@@ -27,12 +27,12 @@ export function useEntryList<Item>(list: EntryList<Item>): EntryListView<Item> {
     setIsRefreshing(false);
   }
 
-  function refresh() {
+  function refreshList() {
     list.reload();
     setIsRefreshing(true);
   }
 
-  return { ...state, items, isRefreshing, refresh, loadMore: list.loadMore };
+  return { ...state, items, isRefreshing, refresh: refreshList, loadMore: list.loadMore };
 }
 
 /** Call it in a row: that item's counts, edits and removal then arrive live while it is mounted. */

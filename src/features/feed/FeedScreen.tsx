@@ -14,6 +14,7 @@ import { StoriesBar } from "@/features/stories/StoriesBar";
 import { useSession } from "@/hooks/contexts";
 import { useEntryList } from "@/hooks/useEntryList";
 import { spacing } from "@/styles/metrics";
+import { AuthorPreloader } from "./AuthorPreloader";
 import { FeedHeader } from "./FeedHeader";
 import { ListFooter } from "./ListFooter";
 import { ListPlaceholder } from "./ListPlaceholder";
@@ -57,6 +58,7 @@ export function FeedScreen() {
 
   return (
     <Screen>
+      <AuthorPreloader posts={feed.items} />
       <FeedHeader />
       <OfflineNotice />
       <SuspensionNotice />

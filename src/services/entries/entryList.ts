@@ -9,7 +9,7 @@ import type { EntryList, EntryListOptions, EntryListState } from "./entryListTyp
 import { openLivePages, PAGE_SIZE, type LivePages } from "./livePages";
 import { createTargetSet } from "./targetSet";
 
-const MAX_CACHED_ITEM_COUNT = 2 * PAGE_SIZE;
+export const MAX_CACHED_ITEM_COUNT = 2 * PAGE_SIZE;
 /** Denied targets shorten a page. Paging continues until a request has added this many items. */
 const MIN_ADDED_ITEM_COUNT = PAGE_SIZE / 2;
 
