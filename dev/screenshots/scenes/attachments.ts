@@ -16,7 +16,10 @@ const VISIT = { login: "ines", path: `/chats/${CONVERSATION_ID}` };
 async function writeChat(): Promise<void> {
   const [ines, tomas] = [getSeededIdentity("ines"), getSeededIdentity("tomas")];
   const now = Date.now();
-  await firestore.recursiveDelete(firestore.doc(`conversations/${CONVERSATION_ID}`));
+  const earlierMessages = await firestore
+    .collection(`conversations/${CONVERSATION_ID}/messages`)
+    .get();
+  await Promise.all(earlierMessages.docs.map(({ ref }) => ref.delete()));
   const conversation = await writeConversation([ines, tomas], { createdAt: now - HOUR_MS });
   const media = await uploadSeedPicture("tomas", "rooftop");
   const voiceNote = await uploadSpanishVoiceNote("tomas");

@@ -16,7 +16,7 @@ import { defineSessionSingleton, type Session } from "@/services/session/session
 
 const CONSENT_KEY = "translationConsent";
 
-export type TranscriptState =
+type TranscriptState =
   | { status: "absent" | "translating" }
   | { status: "failed"; reason: string }
   | { status: "ready"; translation: Translation };

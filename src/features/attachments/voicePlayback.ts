@@ -6,13 +6,13 @@ import { setPlaybackAudioMode } from "./audioMode";
 const PLAYBACK_RATES = [1, 1.5, 2];
 const STATUS_INTERVAL_MS = 100;
 
-export interface PlayableNote {
+interface PlayableNote {
   id: string;
   /** Resolves to the decrypted file. */
   loadUri(): Promise<string>;
 }
 
-export interface NotePlayback {
+interface NotePlayback {
   noteId: string;
   status: "loading" | "playing" | "paused" | "failed";
   positionSec: number;
