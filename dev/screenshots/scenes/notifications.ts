@@ -25,7 +25,7 @@ export const scenes: Scene[] = [
     prepare: () => seedNotifications(Date.now()),
     async play({ page, capture, waitForText, setOnline, t }) {
       await waitForText(t("notifications:sections.earlier"));
-      await page.locator("img[src^='blob:']").nth(3).waitFor();
+      await page.locator("img:visible").nth(3).waitFor();
       await capture("full");
       await setOnline(false);
       await capture("offline");

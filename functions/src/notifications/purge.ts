@@ -1,5 +1,6 @@
+import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
 import { firestore } from "../core/firebase";
-import { deleteMatchingDocuments, deletePushTokens } from "./pushTokens";
+import { deletePushTokens } from "./pushTokens";
 
 const notifications = firestore.collection("notifications");
 

@@ -1,8 +1,8 @@
-import type { Query } from "firebase-admin/firestore";
 import { parseDocument } from "@domain/documents";
 import { pushTokenSchema, type PushToken } from "@domain/notifications/push";
 import { idSchema } from "@domain/schemas";
 import type { z } from "zod";
+import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
 import { firestore } from "../core/firebase";
 import { splitIntoChunks } from "./splitIntoChunks";
 
@@ -13,11 +13,6 @@ const deviceTokenSchema = pushTokenSchema.extend({ id: idSchema, userId: idSchem
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 
 const pushTokens = firestore.collection("pushTokens");
-
-export async function deleteMatchingDocuments(query: Query): Promise<void> {
-  const matches = await query.select().get();
-  await Promise.all(matches.docs.map((match) => match.ref.delete()));
-}
 
 export function deletePushTokens(field: "token" | "userId", value: string): Promise<void> {
   return deleteMatchingDocuments(pushTokens.where(field, "==", value));

@@ -39,7 +39,6 @@ export function CallButtons({ conversationId }: { conversationId: string }) {
     return (
       <Button
         label={t("join")}
-        icon="call"
         variant="lime"
         size="small"
         isDisabled={isDisabled}

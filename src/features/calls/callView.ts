@@ -21,7 +21,7 @@ export interface PeerView {
   videoSource: string | null;
 }
 
-export interface ControlsView {
+interface ControlsView {
   isMuted: boolean;
   isSpeakerOn: boolean;
   isFrontCamera: boolean;
@@ -41,7 +41,7 @@ export interface CallView extends ControlsView {
   end: { reason: string; at: number } | null;
 }
 
-export type CallPhase = "starting" | "ringing" | "connecting" | "live" | "reconnecting";
+type CallPhase = "starting" | "ringing" | "connecting" | "live" | "reconnecting";
 
 export const INITIAL_CALL_VIEW: CallView = {
   callState: null,
