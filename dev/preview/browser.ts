@@ -33,5 +33,7 @@ export async function openPhonePage(
     ...options,
   });
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  // Without Metro's sockets, saving a file does not reload a page that a script is driving.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
   return context.newPage();
 }
