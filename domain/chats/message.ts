@@ -30,7 +30,7 @@ const encryptedMessageSchema = messageHeaderSchema.extend({
   ...envelopeSchema.shape,
   kind: z.enum(["text", "photo", "video", "voice", "reaction"]),
 });
-export type EncryptedMessage = z.infer<typeof encryptedMessageSchema>;
+type EncryptedMessage = z.infer<typeof encryptedMessageSchema>;
 
 /** `conversations/{conversationId}/messages/{id}`. */
 export const messageSchema = z.discriminatedUnion("kind", [

@@ -1,4 +1,4 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { GrpcStatus, Timestamp } from "firebase-admin/firestore";
 import type { Conversation } from "@domain/chats/conversation";
 import { getMessagePath, messageSchema, type Message } from "@domain/chats/message";
 import { parseDocument } from "@domain/documents";
@@ -17,6 +17,8 @@ export {
   writeConversation as createTestConversation,
   writeMessage as createTestMessage,
 } from "../../dev/seed/chatWriters";
+
+const BATCH_SIZE = 500;
 
 /** A group whose admin is the first of `members`. */
 export function createTestGroup(
@@ -46,25 +48,48 @@ export async function createTestHistory(
   messageCount: number,
   intervalMs = SECOND_MS,
 ): Promise<void> {
-  const writer = firestore.bulkWriter({ throttling: false });
   const startTime = Date.now() - messageCount * intervalMs;
-  for (let index = 0; index < messageCount; index += 1) {
-    const id = `m${String(index).padStart(6, "0")}`;
-    const time = Timestamp.fromMillis(startTime + index * intervalMs);
-    const fields = createMessageFields(conversation, sender, id, {
-      kind: "text",
-      text: `Message ${index}`,
-    });
-    void writer.set(firestore.doc(getMessagePath(conversation.id, id)), {
-      ...fields,
-      sentAt: time,
-      updatedAt: time,
-    });
+  for (let batchStart = 0; batchStart < messageCount; batchStart += BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (
+      let index = batchStart;
+      index < Math.min(batchStart + BATCH_SIZE, messageCount);
+      index += 1
+    ) {
+      const id = `m${String(index).padStart(6, "0")}`;
+      const time = Timestamp.fromMillis(startTime + index * intervalMs);
+      batch.set(firestore.doc(getMessagePath(conversation.id, id)), {
+        ...createMessageFields(conversation, sender, id, {
+          kind: "text",
+          text: `Message ${index}`,
+        }),
+        sentAt: time,
+        updatedAt: time,
+      });
+    }
+    await batch.commit();
   }
-  await writer.close();
 }
 
 /** The user on a device that was linked before any backdated message. */
 export function withEarlyLink<User extends Identity>(user: User): User {
   return { ...user, linkedAt: 0 };
+}
+
+/**
+ * The emulator scans every stored message for each listener on each write, so whatever stores many
+ * removes them again. Resolves to how many there were.
+ */
+export async function deleteStoredMessages(conversationId: string): Promise<number> {
+  const messages = await firestore
+    .collection(`conversations/${conversationId}/messages`)
+    .select()
+    .get();
+  const batch = firestore.batch();
+  for (const message of messages.docs) batch.delete(message.ref);
+  // The emulator applies a write and then fails it if it notifies a listener whose link was cut.
+  await batch.commit().catch((error: { code?: number }) => {
+    if (error.code !== GrpcStatus.CANCELLED) throw error;
+  });
+  return messages.size;
 }

@@ -3,12 +3,13 @@ import fc from "fast-check";
 import type { University } from "@domain/accounts/university";
 import type { Conversation } from "@domain/chats/conversation";
 import { PROVISIONAL_UPDATED_AT } from "@/features/chats/chatMessage";
-import { getThread } from "@/features/chats/threads";
 import { startChatClient, type ChatClient } from "./chatClient";
-import { createTestConversation, createTestGroup, listStoredMessages } from "./chatFactories";
+import { createTestConversation, createTestGroup, deleteStoredMessages } from "./chatFactories";
 import { createTestUniversity, createTestUser, type TestUser } from "./factories";
 
 const GROUP_SIZE = 4;
+/** The server's copies are counted and deleted after each round, to keep the emulator fast. */
+const MESSAGES_PER_ROUND = 5;
 const FAULT_DURATION_MS = 150;
 const POLL_INTERVAL_MS = 50;
 
@@ -108,6 +109,12 @@ function countDefects(client: ChatClient, conversationId: string, allSent: SentM
   };
 }
 
+function listViews(participants: Participant[]) {
+  return participants.flatMap(({ client, direct, group }) =>
+    [direct, group].map(({ id }) => ({ client, id })),
+  );
+}
+
 /** Has every client send messages through seeded faults, and counts what went wrong on all devices. */
 export async function runWithFaults(options: FaultRunOptions) {
   const deadline = performance.now() + options.timeoutMs;
@@ -116,14 +123,26 @@ export async function runWithFaults(options: FaultRunOptions) {
     createParticipants(university),
   );
   const participants = (await Promise.all(groups)).flat();
+  const conversationIds = new Set(listViews(participants).map(({ id }) => id));
   const sent: SentMessage[] = [];
   let faultCount = 0;
+  let storedCount = 0;
 
-  async function playSteps(participant: Participant, clientIndex: number): Promise<void> {
-    const steps = createSteps(options, options.seed + clientIndex);
+  const countQueued = () => participants.flatMap(({ client }) => client.listQueued()).length;
+  const sumDefects = (name: keyof ReturnType<typeof countDefects>) =>
+    listViews(participants).reduce(
+      (sum, { client, id }) => sum + countDefects(client, id, sent)[name],
+      0,
+    );
+
+  async function playRound(participant: Participant, clientIndex: number, start: number) {
+    const steps = createSteps(options, options.seed + clientIndex).slice(
+      start,
+      start + MESSAGES_PER_ROUND,
+    );
     for (const [index, { isForGroup, fault }] of steps.entries()) {
       const conversationId = (isForGroup ? participant.group : participant.direct).id;
-      const text = `Message ${index} from client ${clientIndex}`;
+      const text = `Message ${start + index} from client ${clientIndex}`;
       const send = () => participant.client.sendText(conversationId, text);
       sent.push({ conversationId, senderId: participant.user.userId, text });
       if (fault) {
@@ -134,21 +153,19 @@ export async function runWithFaults(options: FaultRunOptions) {
       await (fault ? sendDuringFault(participant, fault, send) : send());
     }
   }
-  await Promise.all(participants.map(playSteps));
 
-  const views = participants.flatMap(({ client, direct, group }) =>
-    [direct, group].map(({ id }) => ({ client, id })),
-  );
-  await Promise.all(views.map(({ client, id }) => getThread(client.session, id).loaded));
-  const sumDefects = (name: keyof ReturnType<typeof countDefects>) =>
-    views.reduce((sum, { client, id }) => sum + countDefects(client, id, sent)[name], 0);
-  const countQueued = () => participants.flatMap(({ client }) => client.listQueued()).length;
-  await pollUntil(() => countQueued() === 0 && sumDefects("lost") === 0, deadline);
+  for (let start = 0; start < options.messagesPerClient; start += MESSAGES_PER_ROUND) {
+    await Promise.all(
+      participants.map((participant, index) => playRound(participant, index, start)),
+    );
+    await pollUntil(() => countQueued() === 0 && sumDefects("lost") === 0, deadline);
+    if (performance.now() >= deadline) break;
+    for (const id of conversationIds) storedCount += await deleteStoredMessages(id);
+  }
 
-  const stored = await Promise.all([...new Set(views.map(({ id }) => id))].map(listStoredMessages));
   return {
     sentCount: sent.length,
-    storedCount: stored.flat().length,
+    storedCount,
     faultCount,
     defects: {
       lost: sumDefects("lost"),

@@ -18,7 +18,7 @@ export function startChats(session: Session): void {
 
 /** Listens again, after a failure or when the user pulls to refresh. */
 export function reloadChats(session: Session): void {
-  getConversationList(session).reload();
-  getMessageSync(session).reload();
-  getReceiptSync(session).reload();
+  getConversationList(session).restartListener();
+  getMessageSync(session).restartListener();
+  getReceiptSync(session).restartListener();
 }

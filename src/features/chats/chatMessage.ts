@@ -26,7 +26,7 @@ export type ChatMessage = z.infer<typeof chatMessageSchema>;
 export const PROVISIONAL_UPDATED_AT = 0;
 
 /** Orders by the server's time, so that no phone's clock affects the order. */
-export function compareMessages(a: ChatMessage, b: ChatMessage): number {
+function compareMessages(a: ChatMessage, b: ChatMessage): number {
   return a.sentAt - b.sentAt || (a.id < b.id ? -1 : Number(a.id > b.id));
 }
 

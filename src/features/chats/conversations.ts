@@ -88,7 +88,7 @@ export const getConversationList = defineSessionSingleton((session) => {
     await recordDirectoryKeys(session, current);
   }
 
-  function reload(): void {
+  function restartListener(): void {
     unsubscribe?.();
     statusStore.setState({ failureReason: null });
     const conversations = collection(session.firestore, "conversations");
@@ -102,13 +102,13 @@ export const getConversationList = defineSessionSingleton((session) => {
     );
   }
 
-  reload();
+  restartListener();
   session.onClose(() => unsubscribe?.());
 
   return {
     store,
     statusStore,
-    reload,
+    restartListener,
     findById: (id: string) => store.getState().conversations?.find((item) => item.id === id),
     /** Takes a conversation that the user is no longer in off this device's list. */
     removeFormer(id: string): void {

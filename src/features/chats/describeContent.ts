@@ -10,7 +10,7 @@ export interface Description {
   isAlert?: boolean;
 }
 
-export interface Participants {
+interface Participants {
   readerId: string;
   senderId: string;
   senderName: string;

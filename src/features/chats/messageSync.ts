@@ -54,7 +54,7 @@ export const getMessageSync = defineSessionSingleton((session) => {
   function handleFailure(error: unknown): void {
     stopListening();
     statusStore.setState({ failureReason: getFailureReason(error) });
-    if (!isClosed) restartTimer = setTimeout(reload, RESTART_DELAY_MS);
+    if (!isClosed) restartTimer = setTimeout(restartListener, RESTART_DELAY_MS);
   }
 
   async function processSnapshot(snapshot: QuerySnapshot): Promise<void> {
@@ -94,7 +94,7 @@ export const getMessageSync = defineSessionSingleton((session) => {
     );
   }
 
-  function reload(): void {
+  function restartListener(): void {
     stopListening();
     statusStore.setState({ isCaughtUp: false });
     processing = processing.then(() => {
@@ -103,11 +103,11 @@ export const getMessageSync = defineSessionSingleton((session) => {
     });
   }
 
-  reload();
+  restartListener();
   session.onClose(() => {
     isClosed = true;
     stopListening();
   });
 
-  return { statusStore, cursorStore: position.store, reload };
+  return { statusStore, cursorStore: position.store, restartListener };
 });

@@ -96,7 +96,7 @@ export const getReceiptSync = defineSessionSingleton((session) => {
     storedReceipts = undefined;
   }
 
-  function reload(): void {
+  function restartListener(): void {
     stopListening();
     const receipts = collectionGroup(session.firestore, "receipts");
     unsubscribe = listenToQuery(
@@ -106,8 +106,8 @@ export const getReceiptSync = defineSessionSingleton((session) => {
     );
   }
 
-  reload();
+  restartListener();
   summaries.store.subscribe(reportChanges);
   session.onClose(stopListening);
-  return { reload };
+  return { restartListener };
 });

@@ -7,7 +7,7 @@ function createMessage(sentAt, senderId = "tomas", content: object = { kind: "te
   return { id: `m${sentAt}`, conversationId: "c", senderId, sentAt, updatedAt: sentAt, content };
 }
 
-function summarize(...batches) {
+function createSummary(...batches) {
   return batches.reduce((summary, batch) => applyMessages(summary, batch, "maya"), EMPTY_SUMMARY);
 }
 
@@ -26,11 +26,11 @@ it.each([
     createMessage(1, "tomas", { kind: "system", event: { type: "memberLeft" } }),
   ],
 ])("counts %d unread for %s", (expectedCount, _, message) => {
-  expect(countUnread(summarize([message]), NO_USERS)).toBe(expectedCount);
+  expect(countUnread(createSummary([message]), NO_USERS)).toBe(expectedCount);
 });
 
 it("does not count a blocked user's messages", () => {
-  const summary = summarize([createMessage(1, "tomas"), createMessage(2, "priya")]);
+  const summary = createSummary([createMessage(1, "tomas"), createMessage(2, "priya")]);
 
   expect(countUnread(summary, new Set(["priya"]))).toBe(1);
 });
@@ -41,11 +41,11 @@ it("stops counting a message that is deleted", () => {
     updatedAt: 2,
   };
 
-  expect(countUnread(summarize([createMessage(1)], [tombstone]), NO_USERS)).toBe(0);
+  expect(countUnread(createSummary([createMessage(1)], [tombstone]), NO_USERS)).toBe(0);
 });
 
 it("counts only the messages after the user's read receipt", () => {
-  const summary = summarize([createMessage(1), createMessage(2), createMessage(3)]);
+  const summary = createSummary([createMessage(1), createMessage(2), createMessage(3)]);
 
   expect(countUnread(applyOwnReceipt(summary, { readAt: 2 }), NO_USERS)).toBe(1);
 });
@@ -57,7 +57,7 @@ it("gives the same summary for messages that arrive out of order or twice", () =
   fc.assert(
     fc.property(messageLists, (messages) => {
       const batches = [...messages, ...messages].reverse().map((message) => [message]);
-      expect(summarize(...batches)).toEqual(summarize(messages));
+      expect(createSummary(...batches)).toEqual(createSummary(messages));
     }),
     { seed: 1, numRuns: 30 },
   );

@@ -34,7 +34,7 @@ interface ThreadState extends Tail {
 }
 
 /** The messages of one conversation that this device holds. */
-export interface Thread {
+interface Thread {
   store: StoreApi<ThreadState>;
   loaded: Promise<void>;
   /** Keeps older pages in memory until the returned function is called. */

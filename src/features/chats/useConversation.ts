@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import type { Conversation } from "@domain/chats/conversation";
 import { useSession } from "@/hooks/contexts";
@@ -21,14 +21,4 @@ export function useConversation(conversationId: string): Conversation | null | u
   );
   const unlisted = useStore(remoteConversation.store, ({ value }) => value);
   return listed ?? unlisted;
-}
-
-/** The conversations that the user is a member of, or undefined while they load. */
-export function useConversations(): Conversation[] | undefined {
-  const session = useSession();
-  const { conversations } = useStore(getConversationList(session).store);
-  return useMemo(
-    () => conversations?.filter(({ memberIds }) => memberIds.includes(session.userId)),
-    [conversations, session.userId],
-  );
 }

@@ -35,7 +35,7 @@ export interface UnreadMarker {
   count: number;
 }
 
-export interface ThreadSources {
+interface ThreadSources {
   userId: string;
   messages: ChatMessage[];
   detachedMessages: ChatMessage[];
