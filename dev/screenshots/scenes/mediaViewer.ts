@@ -1,3 +1,4 @@
+import { getPairId } from "@domain/friends/relationship";
 import type { Scene } from "../scene";
 
 export const scenes: Scene[] = [
@@ -12,6 +13,17 @@ export const scenes: Scene[] = [
       await capture("photo");
       await page.mouse.dblclick(160, 340, { delay: 40 });
       await capture("zoomed");
+    },
+  },
+  {
+    name: "media-viewer-video",
+    login: "tomas",
+    path: `/chats/${getPairId("maya", "tomas")}`,
+    async play({ page, capture, press, t }) {
+      await press(t("attachments:visual.playVideo"));
+      await page.waitForTimeout(2500);
+      await press(t("media:viewer.pause"));
+      await capture("paused");
     },
   },
 ];

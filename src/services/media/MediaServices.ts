@@ -34,7 +34,7 @@ export interface MediaDirectory {
   clear(): Promise<void>;
 }
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   uri: string;
   width: number;
   height: number;

@@ -4,7 +4,7 @@ import type { MediaDirectory } from "./MediaServices";
 type WriteParts = Parameters<MediaDirectory["writeFile"]>[1];
 
 /** Files of bounded total size. The least recently used go first. */
-export interface FileCache {
+interface FileCache {
   /** The URI of a file that `getOrWrite` has already resolved in this run. */
   peekUri(name: string): string | undefined;
   /** Resolves to the file's URI. Calls for one name share one write. */
