@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createLineSchema, idSchema, timestampSchema } from "../schemas";
 
 export const MAX_DEVICE_COUNT = 5;
-export const MAX_DEVICE_NAME_LENGTH = 60;
+const MAX_DEVICE_NAME_LENGTH = 60;
 
 export const deviceNameSchema = createLineSchema(MAX_DEVICE_NAME_LENGTH).min(1);
 
