@@ -1,7 +1,7 @@
 import { firestore } from "../../functions/src/core/firebase";
 import { createTestCampus } from "../support/factories";
 import { renderApp } from "../support/renderApp";
-import { awardTestTokens } from "../support/tokenFactories";
+import { awardTestTokens, readTokenBalance } from "../support/tokenFactories";
 import { waitUntil } from "../support/waitUntil";
 
 /** A post is listed by a trigger that fires together with its award's. */
@@ -14,6 +14,7 @@ it("gives 15 tokens for four posts, plus the daily award, and raises the rank", 
   const { university, maya, tomas } = await createTestCampus();
   await awardTestTokens(university, tomas);
   const app = await renderApp(maya);
+  await waitUntil(async () => expect(await readTokenBalance(maya)).toBe(1));
   await app.press("Profile");
   await app.findByLabelText("This week: #2");
   await app.press("Feed");

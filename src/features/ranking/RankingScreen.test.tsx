@@ -1,14 +1,19 @@
 import { fireEvent } from "@testing-library/react-native";
 import { DAY_MS } from "@domain/time";
+import { createDailyOpenAward } from "@domain/tokens/award";
 import { getWeekPeriod } from "@domain/tokens/ranking";
 import { createTestBlock, createTestCampus } from "../../../test/support/factories";
 import { renderAppAt } from "../../../test/support/renderAppAt";
 import { awardTestTokens, createTestScores } from "../../../test/support/tokenFactories";
 import { waitUntil } from "../../../test/support/waitUntil";
 
-// Opening the app gives its user one token.
+/** The token that opening the app would give, so that the ranking is settled before it opens. */
+function awardDailyOpen(university, user) {
+  const award = createDailyOpenAward(user.userId, Date.now(), university.timeZone);
+  return awardTestTokens(university, user, award);
+}
 
-/** Twenty users with 100 to 81 points, then Priya with 7 and Tomás with 6. */
+/** Twenty users with 100 to 81 points, then Priya with 7, Tomás with 6 and Maya with 1. */
 async function createLongRanking() {
   const campus = await createTestCampus();
   const { university, tomas, priya } = campus;
@@ -17,12 +22,14 @@ async function createLongRanking() {
     { id: priya.userId, points: 7, reachedAt: 0 },
     { id: tomas.userId, points: 6, reachedAt: 0 },
   ]);
+  await awardDailyOpen(university, campus.maya);
   return campus;
 }
 
 it("counts an earlier week's tokens only under All time", async () => {
   const { university, maya, tomas } = await createTestCampus();
   await awardTestTokens(university, tomas, { earnedAt: Date.now() - 8 * DAY_MS });
+  await awardDailyOpen(university, maya);
   const app = await renderAppAt("ranking", maya);
   await app.findByLabelText("Rank 1: You, 1 token");
 

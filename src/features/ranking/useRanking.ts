@@ -44,7 +44,7 @@ export function useRanking(period: string) {
     [session, period],
   );
   const { items: scores, reload, ...paging } = usePagedItems(source);
-  const standing = useRemoteValue(remoteStanding).value;
+  const { value: standing, failureReason: standingFailureReason } = useRemoteValue(remoteStanding);
 
   // A listed position comes from the list, so that the pinned row never disagrees with it.
   const ownIndex = scores?.findIndex((score) => score.id === session.userId) ?? -1;
@@ -56,6 +56,7 @@ export function useRanking(period: string) {
 
   return {
     ...paging,
+    failureReason: paging.failureReason ?? (listedScore ? null : standingFailureReason),
     scores,
     ownPosition,
     reload() {
