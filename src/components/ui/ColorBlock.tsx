@@ -1,9 +1,22 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 import { accents, type AccentName } from "@/styles/colors";
 
-const RING_RADII = [9, 23, 37, 51, 65];
+// Fractions of the block's longer side.
+const RING_OUTER_RADII = [0.12, 0.26, 0.4, 0.54, 0.68];
+const RING_WIDTH = 0.06;
+const RING_CENTER = { top: 0.08, right: 0.12 };
+
+function getRingStyle(radius: number, sideLength: number): ViewStyle {
+  return {
+    top: (RING_CENTER.top - radius) * sideLength,
+    right: (RING_CENTER.right - radius) * sideLength,
+    width: 2 * radius * sideLength,
+    height: 2 * radius * sideLength,
+    borderRadius: radius * sideLength,
+    borderWidth: RING_WIDTH * sideLength,
+  };
+}
 
 interface ColorBlockProps {
   accent: AccentName;
@@ -14,23 +27,21 @@ interface ColorBlockProps {
 /** An accent fill with faint rings around its top right corner. */
 export function ColorBlock({ accent, style, children }: ColorBlockProps) {
   const { fill, pattern } = accents[accent];
+  const [sideLength, setSideLength] = useState(0);
   return (
-    <View style={[styles.block, { backgroundColor: fill }, style]}>
-      <View aria-hidden style={styles.rings}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMaxYMin slice">
-          {RING_RADII.map((radius) => (
-            <Circle
-              key={radius}
-              cx={88}
-              cy={8}
-              r={radius}
-              fill="none"
-              stroke={pattern}
-              strokeWidth={6}
-            />
-          ))}
-        </Svg>
-      </View>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSideLength(Math.max(layout.width, layout.height))
+      }
+      style={[styles.block, { backgroundColor: fill }, style]}
+    >
+      {sideLength > 0 &&
+        RING_OUTER_RADII.map((radius) => (
+          <View
+            key={radius}
+            style={[styles.ring, getRingStyle(radius, sideLength), { borderColor: pattern }]}
+          />
+        ))}
       {children}
     </View>
   );
@@ -38,5 +49,5 @@ export function ColorBlock({ accent, style, children }: ColorBlockProps) {
 
 const styles = StyleSheet.create({
   block: { overflow: "hidden" },
-  rings: { position: "absolute", inset: 0, pointerEvents: "none" },
+  ring: { position: "absolute", pointerEvents: "none" },
 });

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { OfflineNotice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { useAction } from "@/hooks/useAction";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { createZodResolver } from "@/services/createZodResolver";
 import { GroupFailureNotice } from "./GroupFailureNotice";
 
 const formSchema = z.object({ title: groupTitleSchema });
@@ -34,7 +34,7 @@ export function GroupTitleForm<Result>(props: GroupTitleFormProps<Result>) {
   const { t } = useTranslation("groups");
   const isOnline = useIsOnline();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createZodResolver(formSchema),
     defaultValues: { title: props.initialTitle },
   });
   const [saved, setSaved] = useState<{ result: Result } | null>(null);

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -18,6 +17,7 @@ import { Text } from "@/components/ui/Text";
 import { useSession } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
 import type { RootRoutes, ScreenProps } from "@/navigation/routes";
+import { createZodResolver } from "@/services/createZodResolver";
 import { ReasonPicker } from "./ReasonPicker";
 import { ReportReceipt } from "./ReportReceipt";
 import { submitReport, type ReportOutcome } from "./submitReport";
@@ -35,7 +35,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">) {
   const target = toReportTarget(route.params);
   const [outcome, setOutcome] = useState<ReportOutcome | null>(null);
   const { control, handleSubmit, formState } = useForm<ReportForm>({
-    resolver: zodResolver(reportFormSchema),
+    resolver: createZodResolver(reportFormSchema),
     defaultValues: { note: "" },
   });
   const submit = useAction(async (form: ReportForm) => {

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { MAX_CAPACITY, type Plan, type PlanDetails } from "@domain/plans/plan";
 import {
@@ -7,13 +6,14 @@ import {
   type PlanFormValues,
 } from "@domain/plans/planForm";
 import { i18n } from "@/locales/i18n";
+import { createZodResolver } from "@/services/createZodResolver";
 
 export type PlanFormState = UseFormReturn<PlanFormValues, unknown, PlanDetails>;
 
 export function usePlanForm(defaultValues: PlanFormValues, storedPlan: Plan | null): PlanFormState {
   return useForm({
     defaultValues,
-    resolver: zodResolver(createPlanFormSchema(storedPlan, () => Date.now())),
+    resolver: createZodResolver(createPlanFormSchema(storedPlan, () => Date.now())),
   });
 }
 

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -8,6 +7,7 @@ import { profileFormSchema, type ProfileFormOutput } from "@domain/profile/profi
 import { useToast } from "@/components/ui/Toast";
 import { useSession } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
+import { createZodResolver } from "@/services/createZodResolver";
 import { saveProfile } from "./saveProfile";
 import { usePictureDraft } from "./usePictureDraft";
 
@@ -21,7 +21,7 @@ export function useProfileForm(user: User, { faculty, headline, links, cover }: 
   const coverDraft = usePictureDraft(cover);
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createZodResolver(profileFormSchema),
     mode: "onTouched",
     defaultValues: {
       displayName: user.displayName,

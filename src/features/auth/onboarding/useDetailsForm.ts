@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -10,6 +9,7 @@ import {
 import { useSession } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
 import { getAppLanguage } from "@/locales/deviceLanguage";
+import { createZodResolver } from "@/services/createZodResolver";
 import { getFailureReason } from "@/services/firebase/failureReason";
 import { useHandleAvailability } from "./useHandleAvailability";
 
@@ -20,7 +20,7 @@ const draftSchema = z.object({ displayName: z.string(), handle: z.string(), facu
 export function useDetailsForm(onDone: () => void) {
   const session = useSession();
   const { control, handleSubmit, reset, setFocus, subscribe } = useForm({
-    resolver: zodResolver(onboardingDetailsSchema),
+    resolver: createZodResolver(onboardingDetailsSchema),
     mode: "onTouched",
     defaultValues: { displayName: "", handle: "", faculty: "" },
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { emailSchema } from "@domain/auth/signIn";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { FailureNotice } from "@/components/ui/Notice";
+import { createZodResolver } from "@/services/createZodResolver";
 import { useRequestCode } from "./useRequestCode";
 
 const formSchema = z.object({ email: emailSchema });
@@ -14,7 +14,7 @@ const formSchema = z.object({ email: emailSchema });
 export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
   const { t } = useTranslation("auth");
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createZodResolver(formSchema),
     defaultValues: { email: "" },
   });
   const request = useRequestCode(onCodeSent);
