@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { listMissingIndexes } from "../backend/checkIndexes";
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
@@ -14,9 +15,16 @@ runScript(async (group) => {
 
   const { portOffset, isReused } = await provideBackend(group);
   if (needsPreview && !isReused) await startMetro(group, portOffset);
-  return group.runCommand({
+  const exitCode = await group.runCommand({
     command: "jest",
     args: jestArguments,
     env: createBackendEnvironment(portOffset),
   });
+
+  const missingIndexes = await listMissingIndexes(portOffset);
+  if (missingIndexes.length === 0) return exitCode;
+  console.error(
+    `The tests ran queries that firestore.indexes.json has no index for:\n${missingIndexes.join("\n")}`,
+  );
+  return 1;
 });
