@@ -30,13 +30,13 @@ export function countRemainingQuestions(quota: AssistantQuota | null, dayKey: st
 }
 
 /** Streams the answer as string chunks. Repeating an `exchangeId` replaces that exchange. */
-export const askAssistantCallable = defineCallable({
+export const askAssistantContract = defineCallable({
   name: "askAssistant",
   input: z.object({ exchangeId: z.string().regex(/^[\w-]{1,64}$/), question: questionSchema }),
   output: z.object({ answer: z.string() }),
 });
 
-export const clearAssistantHistoryCallable = defineCallable({
+export const clearAssistantHistoryContract = defineCallable({
   name: "clearAssistantHistory",
   input: z.object({}),
   output: z.null(),

@@ -21,33 +21,33 @@ const admissionSchema = z.object({
 export type Admission = z.infer<typeof admissionSchema>;
 
 /** Joins the conversation's call if it has one, so two people who call each other are connected. */
-export const startCallCallable = defineCallable({
+export const startCallContract = defineCallable({
   name: "startCall",
   input: z.object({ conversationId: idSchema, kind: callKindSchema }),
   output: admissionSchema,
 });
 
-export const answerCallCallable = defineCallable({
+export const answerCallContract = defineCallable({
   name: "answerCall",
   input: callIdSchema,
   output: admissionSchema,
 });
 
-export const declineCallCallable = defineCallable({
+export const declineCallContract = defineCallable({
   name: "declineCall",
   input: callIdSchema,
   output: z.null(),
 });
 
 /** `joinId` keeps a late request from ending the same user's next join. */
-export const leaveCallCallable = defineCallable({
+export const leaveCallContract = defineCallable({
   name: "leaveCall",
   input: callIdSchema.extend({ joinId: idSchema }),
   output: z.null(),
 });
 
 /** Applies the call's timeouts by the server's clock. From a participant, it is a heartbeat too. */
-export const refreshCallCallable = defineCallable({
+export const refreshCallContract = defineCallable({
   name: "refreshCall",
   input: callIdSchema,
   output: z.object({ ringRemainingMs: z.number() }),

@@ -4,14 +4,14 @@ import { pushTokenSchema } from "./push";
 
 export const MAX_LISTED_NOTIFICATION_COUNT = 100;
 
-export const registerPushTokenCallable = defineCallable({
+export const registerPushTokenContract = defineCallable({
   name: "registerPushToken",
   input: pushTokenSchema,
   output: z.null(),
 });
 
 /** Marks the caller's notifications that were created at or before `upTo`. */
-export const markNotificationsReadCallable = defineCallable({
+export const markNotificationsReadContract = defineCallable({
   name: "markNotificationsRead",
   input: z.object({ upTo: z.number() }),
   output: z.null(),

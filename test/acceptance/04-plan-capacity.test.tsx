@@ -1,4 +1,4 @@
-import { leavePlanCallable } from "@domain/plans/callables";
+import { leavePlanContract } from "@domain/plans/callables";
 import { openTestSession } from "../support/clients";
 import { createTestCampus, createTestUser } from "../support/factories";
 import { createTestPlan, readTestPlan } from "../support/planFactories";
@@ -42,7 +42,7 @@ it("opens again, live, when an attendee leaves", async () => {
   const app = await openPlansTab(await createTestUser(university));
   await app.findByText("Full");
 
-  await (await openTestSession(tomas)).call(leavePlanCallable, { planId: plan.id });
+  await (await openTestSession(tomas)).call(leavePlanContract, { planId: plan.id });
 
   expect(await app.findByRole("button", { name: "Join" })).toBeOnTheScreen();
   expect((await readTestPlan(plan.id)).state).toBe("open");

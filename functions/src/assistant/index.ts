@@ -1,4 +1,4 @@
-import { askAssistantCallable, clearAssistantHistoryCallable } from "@domain/assistant/assistant";
+import { askAssistantContract, clearAssistantHistoryContract } from "@domain/assistant/assistant";
 import { createAccountCallable } from "../core/callables";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
@@ -9,7 +9,7 @@ import { getTurnCollection } from "./turns";
 export function createAssistantFunctions(services: FunctionServices) {
   return {
     askAssistant: createAccountCallable(
-      askAssistantCallable,
+      askAssistantContract,
       async (input, context) => {
         const model = services.assistantModel;
         if (!model) throw createRefusal("unavailable", "no assistant model is configured");
@@ -18,7 +18,7 @@ export function createAssistantFunctions(services: FunctionServices) {
       { allowsSuspended: true },
     ),
     clearAssistantHistory: createAccountCallable(
-      clearAssistantHistoryCallable,
+      clearAssistantHistoryContract,
       async (_input, { account }) => {
         await firestore.recursiveDelete(getTurnCollection(account.id));
         return null;

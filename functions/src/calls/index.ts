@@ -1,9 +1,9 @@
 import {
-  answerCallCallable,
-  declineCallCallable,
-  leaveCallCallable,
-  refreshCallCallable,
-  startCallCallable,
+  answerCallContract,
+  declineCallContract,
+  leaveCallContract,
+  refreshCallContract,
+  startCallContract,
   type Admission,
 } from "@domain/calls/callables";
 import { MINUTE_MS } from "@domain/time";
@@ -23,24 +23,24 @@ export function createCallsFunctions(services: FunctionServices) {
 
   return {
     startCall: createAccountCallable(
-      startCallCallable,
+      startCallContract,
       async (input, context) => createAdmission(await startCall(input, context), context),
       { rateLimit: { maxCount: 10, windowMs: MINUTE_MS } },
     ),
-    answerCall: createAccountCallable(answerCallCallable, async ({ callId }, context) =>
+    answerCall: createAccountCallable(answerCallContract, async ({ callId }, context) =>
       createAdmission(await answerCall(callId, context), context),
     ),
     declineCall: createAccountCallable(
-      declineCallCallable,
+      declineCallContract,
       ({ callId }, context) => declineCall(callId, context).then(() => null),
       { allowsSuspended: true },
     ),
     leaveCall: createAccountCallable(
-      leaveCallCallable,
+      leaveCallContract,
       (join, context) => leaveCall(join, context).then(() => null),
       { allowsSuspended: true },
     ),
-    refreshCall: createAccountCallable(refreshCallCallable, async ({ callId }, context) => {
+    refreshCall: createAccountCallable(refreshCallContract, async ({ callId }, context) => {
       const { ringDeadline } = await refreshCall(callId, context);
       return { ringRemainingMs: Math.max(0, ringDeadline - context.now) };
     }),

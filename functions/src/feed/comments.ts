@@ -1,5 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore";
-import { removeCommentCallable } from "@domain/feed/callables";
+import { removeCommentContract } from "@domain/feed/callables";
 import { createAccountCallable } from "../core/callables";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
@@ -14,7 +14,7 @@ export async function syncComment(postId: string, comment: DocumentReference): P
 }
 
 export const removeComment = createAccountCallable(
-  removeCommentCallable,
+  removeCommentContract,
   async ({ postId, commentId }, { account }) => {
     const post = await firestore.doc(`posts/${postId}`).get();
     if (post.get("authorId") !== account.id) {

@@ -9,8 +9,8 @@ import { parseDocument, parseOptionalDocument } from "@domain/documents";
 import { commentSchema } from "@domain/feed/comment";
 import { friendshipSchema } from "@domain/friends/relationship";
 import {
-  markNotificationsReadCallable,
-  registerPushTokenCallable,
+  markNotificationsReadContract,
+  registerPushTokenContract,
 } from "@domain/notifications/callables";
 import { planSchema } from "@domain/plans/plan";
 import { createAccountCallable } from "../core/callables";
@@ -25,14 +25,14 @@ import { notifyOfFriendship, notifyPostAuthor } from "./socialEvents";
 export function createNotificationsFunctions(services: FunctionServices) {
   return {
     registerPushToken: createAccountCallable(
-      registerPushTokenCallable,
+      registerPushTokenContract,
       (pushToken, { account, deviceId }) =>
         savePushToken(account.id, deviceId, pushToken).then(() => null),
       { allowsSuspended: true },
     ),
 
     markNotificationsRead: createAccountCallable(
-      markNotificationsReadCallable,
+      markNotificationsReadContract,
       ({ upTo }, { account }) => markNotificationsRead(account.id, upTo).then(() => null),
       { allowsSuspended: true },
     ),

@@ -4,10 +4,10 @@ import {
   onDocumentWritten,
 } from "firebase-functions/firestore";
 import {
-  cancelPlanCallable,
-  joinPlanCallable,
-  leavePlanCallable,
-  removeAttendeeCallable,
+  cancelPlanContract,
+  joinPlanContract,
+  leavePlanContract,
+  removeAttendeeContract,
 } from "@domain/plans/callables";
 import { MINUTE_MS } from "@domain/time";
 import { createAccountCallable } from "../core/callables";
@@ -25,7 +25,7 @@ const JOIN_RATE_LIMIT = { maxCount: 20, windowMs: 10 * MINUTE_MS };
 export function createPlansFunctions() {
   return {
     joinPlan: createAccountCallable(
-      joinPlanCallable,
+      joinPlanContract,
       async ({ planId }, { account, now }) => {
         await joinPlan(planId, account, now);
         return null;
@@ -33,7 +33,7 @@ export function createPlansFunctions() {
       { rateLimit: JOIN_RATE_LIMIT },
     ),
     leavePlan: createAccountCallable(
-      leavePlanCallable,
+      leavePlanContract,
       async ({ planId }, { account, now }) => {
         await leavePlan(planId, account.id, now);
         return null;
@@ -41,14 +41,14 @@ export function createPlansFunctions() {
       { allowsSuspended: true },
     ),
     removeAttendee: createAccountCallable(
-      removeAttendeeCallable,
+      removeAttendeeContract,
       async ({ planId, userId }, { account, now }) => {
         await removeAttendee(planId, account.id, userId, now);
         return null;
       },
     ),
     cancelPlan: createAccountCallable(
-      cancelPlanCallable,
+      cancelPlanContract,
       async ({ planId }, { account, now }) => {
         await cancelPlan(planId, account.id, now);
         return null;

@@ -3,7 +3,7 @@ import { parseDocument } from "@domain/documents";
 import { postSchema } from "@domain/feed/post";
 import { planSchema } from "@domain/plans/plan";
 import { createDailyOpenAward, listPlanAwards } from "@domain/tokens/award";
-import { claimDailyOpenCallable } from "@domain/tokens/callables";
+import { claimDailyOpenContract } from "@domain/tokens/callables";
 import { getUniversity } from "../core/accounts";
 import { createAccountCallable } from "../core/callables";
 import { awardTokens } from "./awardTokens";
@@ -18,7 +18,7 @@ const awardedPostSchema = postSchema.pick({
 export function createTokensFunctions() {
   return {
     claimDailyOpen: createAccountCallable(
-      claimDailyOpenCallable,
+      claimDailyOpenContract,
       async (_input, { account, now }) => {
         const university = await getUniversity(account.universityId);
         const award = createDailyOpenAward(account.id, now, university.timeZone);

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import {
   assistantQuotaSchema,
   assistantTurnSchema,
-  clearAssistantHistoryCallable,
+  clearAssistantHistoryContract,
 } from "@domain/assistant/assistant";
 import { createId } from "@/services/crypto/createId";
 import { getFailureReason } from "@/services/firebase/failureReason";
@@ -53,7 +53,7 @@ export const getAssistant = defineSessionSingleton((session) => {
   }
 
   async function clearHistory(): Promise<void> {
-    await session.call(clearAssistantHistoryCallable, {});
+    await session.call(clearAssistantHistoryContract, {});
     store.setState({ latestExchange: null });
   }
 

@@ -1,10 +1,10 @@
 import { httpsCallable } from "firebase/functions";
 import type { z } from "zod";
-import { askAssistantCallable } from "@domain/assistant/assistant";
+import { askAssistantContract } from "@domain/assistant/assistant";
 import { Failure } from "@domain/failure";
 import type { Session } from "@/services/session/session";
 
-type Question = z.input<typeof askAssistantCallable.input>;
+type Question = z.input<typeof askAssistantContract.input>;
 
 /** Calls `onChunk` with each part of the answer. Rejects unless the server finished the answer. */
 export async function streamAnswer(
@@ -15,7 +15,7 @@ export async function streamAnswer(
 ): Promise<void> {
   const callable = httpsCallable<Question, unknown, string>(
     session.services.firebase.functions,
-    askAssistantCallable.name,
+    askAssistantContract.name,
   );
   const { stream, data } = await callable.stream(question, { signal });
   // `data` rejects with the error that `stream` throws, and never settles if the response just ends.
@@ -26,5 +26,5 @@ export async function streamAnswer(
   );
   for await (const chunk of stream) onChunk(chunk);
   if (!hasResult)
-    throw new Failure("unavailable", `${askAssistantCallable.name} ended without a result`);
+    throw new Failure("unavailable", `${askAssistantContract.name} ended without a result`);
 }

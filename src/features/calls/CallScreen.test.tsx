@@ -1,6 +1,6 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
-import { declineCallCallable } from "@domain/calls/callables";
+import { declineCallContract } from "@domain/calls/callables";
 import { createFakeCallMedia } from "../../../test/fakes/callMedia";
 import { createFakeCallTransport } from "../../../test/fakes/callTransport";
 import { createTestCall, readLatestCall } from "../../../test/support/callFactories";
@@ -73,7 +73,7 @@ describe("an incoming call", () => {
     await phone.press("Answer");
     await waitFor(() => expect(tablet.hardware.isRinging).toBe(false));
     const { id: callId } = await readLatestCall(conversation.id);
-    await (await openTestSession(mayaTablet)).call(declineCallCallable, { callId });
+    await (await openTestSession(mayaTablet)).call(declineCallContract, { callId });
 
     await phone.findByRole("timer");
     expect(phone.hardware.isRinging).toBe(false);

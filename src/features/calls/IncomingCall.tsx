@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import type { Call } from "@domain/calls/call";
-import { declineCallCallable } from "@domain/calls/callables";
+import { declineCallContract } from "@domain/calls/callables";
 import { Text } from "@/components/ui/Text";
 import { WindowOverlay } from "@/components/ui/WindowOverlay";
 import { useServices, useSession } from "@/hooks/contexts";
@@ -58,7 +58,7 @@ export function IncomingCall({ call, onDismiss }: { call: Call; onDismiss(): voi
   function declineCall() {
     onDismiss();
     // If the request is lost, the caller hears ringing until the deadline.
-    session.call(declineCallCallable, { callId }).catch(() => {});
+    session.call(declineCallContract, { callId }).catch(() => {});
   }
 
   const buttons = (

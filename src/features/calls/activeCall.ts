@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Call } from "@domain/calls/call";
 import {
-  answerCallCallable,
-  declineCallCallable,
-  leaveCallCallable,
-  startCallCallable,
+  answerCallContract,
+  declineCallContract,
+  leaveCallContract,
+  startCallContract,
   type Admission,
 } from "@domain/calls/callables";
 import type { CallMedia, CallTransport } from "@/services/calls/CallTransport";
@@ -72,7 +72,7 @@ function createActiveCall(session: Session, transport: MediaOpener, target: Call
   function leaveOnServer({ callId, joinId }: Admission): void {
     const { callState } = store.getState();
     if (callState === "ended" || callState === "missed") return;
-    session.call(leaveCallCallable, { callId, joinId }).catch(() => {});
+    session.call(leaveCallContract, { callId, joinId }).catch(() => {});
   }
 
   async function joinCall(): Promise<void> {
@@ -87,8 +87,8 @@ function createActiveCall(session: Session, transport: MediaOpener, target: Call
       if (hasEnded()) return;
     }
     const admission = await (callId
-      ? session.call(answerCallCallable, { callId })
-      : session.call(startCallCallable, { conversationId, kind }));
+      ? session.call(answerCallContract, { callId })
+      : session.call(startCallContract, { conversationId, kind }));
     addCleanup(() => leaveOnServer(admission));
     if (!hasEnded()) followCall(media, admission);
   }
@@ -96,7 +96,7 @@ function createActiveCall(session: Session, transport: MediaOpener, target: Call
   function hangUp(): void {
     const { callId } = target;
     const isAnswerPending = !hasEnded() && callId && store.getState().callState === null;
-    if (isAnswerPending) session.call(declineCallCallable, { callId }).catch(() => {});
+    if (isAnswerPending) session.call(declineCallContract, { callId }).catch(() => {});
     endLocally("completed");
   }
 

@@ -1,6 +1,6 @@
 import { collection, doc, query, where } from "firebase/firestore";
 import { callSchema, RING_TIMEOUT_MS, type Call } from "@domain/calls/call";
-import { refreshCallCallable } from "@domain/calls/callables";
+import { refreshCallContract } from "@domain/calls/callables";
 import { listenToDocument, listenToQuery } from "@/services/firebase/listeners";
 import type { Session } from "@/services/session/session";
 
@@ -63,7 +63,7 @@ export function watchRingDeadline(
 
   async function checkDeadline(): Promise<void> {
     const { ringRemainingMs } = await session
-      .call(refreshCallCallable, { callId })
+      .call(refreshCallContract, { callId })
       .catch(() => ({ ringRemainingMs: 0 }));
     if (isCancelled) return;
     if (ringRemainingMs > 0) timer = setTimeout(checkDeadline, ringRemainingMs);

@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 import { HEARTBEAT_INTERVAL_MS, HEARTBEAT_TIMEOUT_MS } from "@domain/calls/call";
-import { refreshCallCallable } from "@domain/calls/callables";
+import { refreshCallContract } from "@domain/calls/callables";
 import { getFailureReason } from "@/services/firebase/failureReason";
 import type { Session } from "@/services/session/session";
 import type { CallView } from "./callView";
@@ -19,7 +19,7 @@ export function startHeartbeat(
   onRefused: (reason: string) => void,
 ): () => void {
   const timer = setInterval(() => {
-    session.call(refreshCallCallable, { callId }).catch((error: unknown) => {
+    session.call(refreshCallContract, { callId }).catch((error: unknown) => {
       const reason = getFailureReason(error);
       if (PERMANENT_REASONS.includes(reason)) onRefused(reason);
     });

@@ -1,4 +1,4 @@
-import { registerPushTokenCallable } from "@domain/notifications/callables";
+import { registerPushTokenContract } from "@domain/notifications/callables";
 import type { Push } from "@/services/push/Push";
 import type { Session } from "@/services/session/session";
 
@@ -12,6 +12,6 @@ export async function enablePush(
   { shouldPrompt } = { shouldPrompt: true },
 ): Promise<boolean> {
   const pushToken = await push.register({ shouldPrompt });
-  if (pushToken) await session.call(registerPushTokenCallable, pushToken);
+  if (pushToken) await session.call(registerPushTokenContract, pushToken);
   return pushToken !== null;
 }

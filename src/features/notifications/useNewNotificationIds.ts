@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { markNotificationsReadCallable } from "@domain/notifications/callables";
+import { markNotificationsReadContract } from "@domain/notifications/callables";
 import { useSession } from "@/hooks/contexts";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -24,7 +24,7 @@ export function useNewNotificationIds(): string[] {
   useEffect(() => {
     if (latestUnreadAt === undefined || !isFocused || !isAppActive || !isOnline) return;
     // After a failure they stay unread, and the next visit tries again.
-    session.call(markNotificationsReadCallable, { upTo: latestUnreadAt }).catch(() => {});
+    session.call(markNotificationsReadContract, { upTo: latestUnreadAt }).catch(() => {});
   }, [session, latestUnreadAt, isFocused, isAppActive, isOnline]);
 
   return newIds;

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { removeAttendeeCallable } from "@domain/plans/callables";
+import { removeAttendeeContract } from "@domain/plans/callables";
 import { ACTIVE_PLAN_STATES, type Plan } from "@domain/plans/plan";
 import { UserRow } from "@/components/people/UserRow";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -20,7 +20,7 @@ export function AttendeeRow({ plan, userId }: { plan: Plan; userId: string }) {
   const name = useDisplayName(userId);
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = usePlanAction(() =>
-    session.call(removeAttendeeCallable, { planId: plan.id, userId }),
+    session.call(removeAttendeeContract, { planId: plan.id, userId }),
   );
   const canRemove = plan.hostId === session.userId && ACTIVE_PLAN_STATES.includes(plan.state);
 

@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { joinPlanCallable } from "@domain/plans/callables";
+import { joinPlanContract } from "@domain/plans/callables";
 import { Button } from "@/components/ui/Button";
 import { useSession } from "@/hooks/contexts";
 import { useIsSuspended } from "@/hooks/useAccount";
@@ -16,7 +16,7 @@ export function JoinButton({ planId, ...buttonProps }: JoinButtonProps) {
   const isOnline = useIsOnline();
   const isSuspended = useIsSuspended();
   const join = usePlanAction(async () => {
-    await session.call(joinPlanCallable, { planId });
+    await session.call(joinPlanContract, { planId });
     playImpactHaptic();
   });
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { leavePlanCallable } from "@domain/plans/callables";
+import { leavePlanContract } from "@domain/plans/callables";
 import {
   getParticipation,
   getPlanConversationId,
@@ -60,7 +60,7 @@ function LeaveButton({ planId }: { planId: string }) {
   const session = useSession();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const leave = usePlanAction(() => session.call(leavePlanCallable, { planId }));
+  const leave = usePlanAction(() => session.call(leavePlanContract, { planId }));
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { cancelPlanCallable } from "@domain/plans/callables";
+import { cancelPlanContract } from "@domain/plans/callables";
 import type { Plan } from "@domain/plans/plan";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -18,7 +18,7 @@ export function PlanMenu({ plan, isActive }: { plan: Plan; isActive: boolean }) 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const sharing = usePlanAction(() => sharePlan(plan));
-  const cancellation = usePlanAction(() => session.call(cancelPlanCallable, { planId: plan.id }));
+  const cancellation = usePlanAction(() => session.call(cancelPlanContract, { planId: plan.id }));
   const isHost = plan.hostId === session.userId;
 
   return (

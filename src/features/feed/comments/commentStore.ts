@@ -1,6 +1,6 @@
 import { deleteDoc, doc, serverTimestamp } from "firebase/firestore";
 import { z } from "zod";
-import { removeCommentCallable } from "@domain/feed/callables";
+import { removeCommentContract } from "@domain/feed/callables";
 import { commentSchema, createCommentFields, type Comment } from "@domain/feed/comment";
 import { idSchema } from "@domain/schemas";
 import { createId } from "@/services/crypto/createId";
@@ -60,7 +60,7 @@ export async function deleteComment(session: Session, { id, postId, authorId }: 
   if (authorId === session.userId) {
     await deleteDoc(doc(session.firestore, "posts", postId, "comments", id));
   } else {
-    await session.call(removeCommentCallable, { postId, commentId: id });
+    await session.call(removeCommentContract, { postId, commentId: id });
   }
   getCommentList(session, postId).removeItem(id);
 }
