@@ -13,9 +13,9 @@ import { rankingFeature } from "@/features/ranking/feature";
 import { settingsFeature } from "@/features/settings/feature";
 import { storiesFeature } from "@/features/stories/feature";
 import type { Session } from "@/services/session/session";
-import type { Feature, RootRoutes } from "./routes";
+import type { Feature } from "./routes";
 
-export const features: Feature<keyof RootRoutes>[] = [
+export const features: Feature[] = [
   authFeature,
   callsFeature,
   chatsFeature,

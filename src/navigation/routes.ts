@@ -54,7 +54,7 @@ export interface ScreenDefinition<Name extends keyof RootRoutes> {
 
 /** What one directory of `features/` adds to the signed-in app. */
 export interface Feature<Names extends keyof RootRoutes = never> {
-  screens: { [Name in Names]?: ScreenDefinition<Name> };
+  screens: { [Name in Names]: ScreenDefinition<Name> };
   /** Begins work that lasts for the whole session, such as a listener or a write channel. */
   start?(session: Session): void;
   /** Rendered above every screen, inside the navigation container. */
