@@ -41,7 +41,7 @@ export type PlanState = Plan["state"];
 /** The stored states of a plan that has been neither cancelled nor ended. */
 export const ACTIVE_PLAN_STATES: PlanState[] = ["open", "full"];
 
-export function countSpotsLeft(plan: Pick<Plan, "capacity" | "attendeeIds">): number {
+export function getRemainingCapacity(plan: Pick<Plan, "capacity" | "attendeeIds">): number {
   return Math.max(0, (plan.capacity ?? MAX_CAPACITY) - plan.attendeeIds.length);
 }
 
@@ -52,7 +52,7 @@ export function getPlanState(
 ): PlanState {
   if (!ACTIVE_PLAN_STATES.includes(plan.state)) return plan.state;
   if (now > plan.endsAt) return "past";
-  return countSpotsLeft(plan) === 0 ? "full" : "open";
+  return getRemainingCapacity(plan) === 0 ? "full" : "open";
 }
 
 export function isPlanActive(plan: Plan, now: number): boolean {

@@ -46,7 +46,7 @@ async function createReportedPost(postOptions = {}) {
   return { ...campus, target, reportId, postPath: `posts/${post.id}` };
 }
 
-async function createThriceReportedPost(postOptions = {}) {
+async function createPostWithThreeReports(postOptions = {}) {
   const reported = await createReportedPost(postOptions);
   const reporters = [reported.priya, await createTestUser(reported.university)];
   await Promise.all(reporters.map((reporter) => createTestReport(reporter, reported.target)));
@@ -121,13 +121,13 @@ describe("auto-hide", () => {
   });
 
   it("hides a post at three reports", async () => {
-    const { postPath } = await createThriceReportedPost();
+    const { postPath } = await createPostWithThreeReports();
 
     expect(await readField(postPath, "hidden")).toBe(true);
   });
 
   it("is undone by a dismissal", async () => {
-    const { ruth, target, postPath } = await createThriceReportedPost();
+    const { ruth, target, postPath } = await createPostWithThreeReports();
 
     await submitDecision(ruth, target, "dismiss");
 
@@ -135,7 +135,7 @@ describe("auto-hide", () => {
   });
 
   it("does not let a dismissal restore a post that a moderator hid", async () => {
-    const { ruth, target, postPath } = await createThriceReportedPost({ hidden: true });
+    const { ruth, target, postPath } = await createPostWithThreeReports({ hidden: true });
 
     await submitDecision(ruth, target, "dismiss");
 

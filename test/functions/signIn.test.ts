@@ -38,9 +38,9 @@ async function createEmail() {
   return createTestEmail(await createTestUniversity());
 }
 
-async function guessWrongCodes(email: string, code: string, guessCount: number) {
+async function submitWrongCodes(email: string, code: string, attemptCount: number) {
   const reasons = [];
-  for (let index = 0; index < guessCount; index += 1) {
+  for (let index = 0; index < attemptCount; index += 1) {
     reasons.push(await verifyCode(email, createWrongCode(code)).catch(getFailureReason));
   }
   return reasons;
@@ -176,16 +176,16 @@ describe("the lock", () => {
   async function createLockedEmail() {
     const email = await createEmail();
     const code = await issueTestCode(email);
-    await guessWrongCodes(email, code, MAX_WRONG_CODE_COUNT);
+    await submitWrongCodes(email, code, MAX_WRONG_CODE_COUNT);
     return { email, code };
   }
 
   it("counts four wrong codes from before a new code was requested", async () => {
     const email = await createEmail();
-    await guessWrongCodes(email, await issueTestCode(email), 4);
+    await submitWrongCodes(email, await issueTestCode(email), 4);
     await requestCode(email);
 
-    expect(await guessWrongCodes(email, await readLatestCode(email), 1)).toEqual(["locked"]);
+    expect(await submitWrongCodes(email, await readLatestCode(email), 1)).toEqual(["locked"]);
   });
 
   it("refuses the right code", async () => {

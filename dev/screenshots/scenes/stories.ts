@@ -4,7 +4,7 @@ import type { Scene, SceneContext } from "../scene";
 const VIEWER_ID = "priya";
 
 /** Stories open at the first unseen one, so an earlier run's views must go. */
-async function forgetViews(): Promise<void> {
+async function deleteStoryViews(): Promise<void> {
   const views = await firestore.collectionGroup("views").where("userId", "==", VIEWER_ID).get();
   const otherViews = views.docs.filter((view) => view.get("storyId") !== "story-maya-climb");
   await Promise.all(otherViews.map((view) => view.ref.delete()));
@@ -18,7 +18,7 @@ async function pauseStory({ page, press, t }: SceneContext, text: string): Promi
 
 function createViewerScene(name: string, authorId: string, play: Scene["play"]): Scene {
   const path = `/stories/${authorId}`;
-  return { name: `story-${name}`, login: VIEWER_ID, path, prepare: forgetViews, play };
+  return { name: `story-${name}`, login: VIEWER_ID, path, prepare: deleteStoryViews, play };
 }
 
 export const scenes: Scene[] = [

@@ -6,7 +6,7 @@ import {
   evictMedia,
   getCacheName,
   getMediaUri,
-  peekMediaUri,
+  getCachedMediaUri,
 } from "@/services/media/downloadMedia";
 
 const RETRY_DELAYS_MS = [2 * SECOND_MS, 4 * SECOND_MS, 8 * SECOND_MS];
@@ -34,7 +34,7 @@ export function useMediaUri(reference: MediaReference, rendition: Rendition): Me
   const name = getCacheName(reference, rendition);
   const createState = (): LoadState => ({
     name,
-    uri: peekMediaUri(session, reference, rendition),
+    uri: getCachedMediaUri(session, reference, rendition),
     failureCount: 0,
   });
   const [storedState, setState] = useState(createState);

@@ -44,7 +44,7 @@ describe("recording", () => {
     await app.findByText("0:03");
   }
 
-  function liftFinger(translationX) {
+  function releaseGesture(translationX) {
     const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
     const events = states.map((state) => ({ state, translationX }));
     act(() => fireGestureHandler(getByGestureTestId("holdToRecord"), events));
@@ -54,7 +54,7 @@ describe("recording", () => {
     const app = await renderMayaChat();
     await holdMicrophone(app);
 
-    liftFinger(-10);
+    releaseGesture(-10);
 
     await expectStoredKinds(["voice"]);
   });
@@ -63,7 +63,7 @@ describe("recording", () => {
     const app = await renderMayaChat();
     await holdMicrophone(app);
 
-    liftFinger(-CANCEL_DISTANCE);
+    releaseGesture(-CANCEL_DISTANCE);
 
     await waitFor(() => expect(app.queryByText("0:03")).toBeNull());
     expect(app.queryByLabelText("Play voice note")).toBeNull();

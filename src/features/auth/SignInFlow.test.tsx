@@ -67,7 +67,7 @@ it("reports each wrong code, and the lock at the fifth", async () => {
   const app = await renderApp(null);
   const wrongCode = createWrongCode(await requestCodeOnScreen(app, maya.email));
 
-  for (let guessCount = 1; guessCount < MAX_WRONG_CODE_COUNT; guessCount += 1) {
+  for (let attemptCount = 1; attemptCount < MAX_WRONG_CODE_COUNT; attemptCount += 1) {
     await app.type("6-digit code", wrongCode);
     await app.findByText(/That code isn't right/);
   }

@@ -8,7 +8,7 @@ import { getPairId } from "@domain/friends/relationship";
 import { listenToQuery } from "@/services/firebase/listeners";
 import { defineRemoteDocuments } from "@/services/session/remoteValue";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
-import { recordKeySightings } from "./knownKeys";
+import { recordKeyObservations } from "./knownKeys";
 import { createPersistedStore } from "./persistedStore";
 import { catchDenial } from "./catchDenial";
 
@@ -44,7 +44,7 @@ function recordDirectoryKeys(session: Session, conversations: Conversation[]): P
     keysByUser.set(userId, (keysByUser.get(userId) ?? new Set<string>()).add(publicKey));
   }
   const time = Date.now();
-  return recordKeySightings(
+  return recordKeyObservations(
     session,
     [...keysByUser].map(([userId, keys]) => ({
       source: "directory",

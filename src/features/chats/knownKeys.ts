@@ -19,7 +19,7 @@ export type KeysByUser = z.infer<typeof knownKeysSchema>["keysByUser"];
  * `directory` is a conversation's `deviceKeys`: the first keys that it lists for a user are trusted.
  * `message` is a message's sender key, and `announcement` a key-changed system message.
  */
-export interface KeySighting {
+export interface KeyObservation {
   source: "directory" | "message" | "announcement";
   userId: string;
   publicKeys: string[];
@@ -31,8 +31,11 @@ export const getKnownKeys = defineSessionSingleton((session) =>
   createPersistedStore(session, "knownKeys", knownKeysSchema, { keysByUser: {} }),
 );
 
-/** Returns `keys` itself when the sighting tells nothing new. */
-function applySighting(keys: KnownKey[] | undefined, { source, publicKeys, time }: KeySighting) {
+/** Returns `keys` itself when the observation tells nothing new. */
+function applyObservation(
+  keys: KnownKey[] | undefined,
+  { source, publicKeys, time }: KeyObservation,
+) {
   if (!keys && source !== "directory") return keys;
   const isTrusted = !keys || source === "announcement";
   const changedKeys = publicKeys.filter((publicKey) => {
@@ -46,15 +49,15 @@ function applySighting(keys: KnownKey[] | undefined, { source, publicKeys, time 
   ].slice(-MAX_KEY_COUNT);
 }
 
-export async function recordKeySightings(session: Session, sightings: KeySighting[]) {
+export async function recordKeyObservations(session: Session, observations: KeyObservation[]) {
   const { store, loaded, save } = getKnownKeys(session);
   await loaded;
   const { keysByUser } = store.getState();
   const changes: KeysByUser = {};
-  for (const sighting of sightings) {
-    const keys = changes[sighting.userId] ?? keysByUser[sighting.userId];
-    const updatedKeys = applySighting(keys, sighting);
-    if (updatedKeys && updatedKeys !== keys) changes[sighting.userId] = updatedKeys;
+  for (const observation of observations) {
+    const keys = changes[observation.userId] ?? keysByUser[observation.userId];
+    const updatedKeys = applyObservation(keys, observation);
+    if (updatedKeys && updatedKeys !== keys) changes[observation.userId] = updatedKeys;
   }
   if (Object.keys(changes).length === 0) return;
   const entries = Object.entries({ ...keysByUser, ...changes }).slice(-MAX_USER_COUNT);

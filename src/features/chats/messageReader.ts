@@ -15,7 +15,7 @@ import { yieldToEventLoop } from "@/services/crypto/keyring";
 import { openContentKey, openSealed } from "@/services/crypto/sealing";
 import type { Session } from "@/services/session/session";
 import type { ChatContent, ChatMessage } from "./chatMessage";
-import { recordKeySightings, type KeySighting } from "./knownKeys";
+import { recordKeyObservations, type KeyObservation } from "./knownKeys";
 import { catchDenial } from "./catchDenial";
 
 /** How long decryption may hold the JS thread before input and rendering get a turn. */
@@ -34,13 +34,13 @@ async function decryptMessage(session: Session, message: Message): Promise<ChatC
   return content?.kind === message.kind ? content : INVALID_CONTENT;
 }
 
-function listKeySightings(message: Message): KeySighting[] {
-  const sighting = { userId: message.senderId, time: message.sentAt };
+function listKeyObservations(message: Message): KeyObservation[] {
+  const observation = { userId: message.senderId, time: message.sentAt };
   if (isEncryptedMessage(message)) {
-    return [{ ...sighting, source: "message", publicKeys: [message.senderPublicKey] }];
+    return [{ ...observation, source: "message", publicKeys: [message.senderPublicKey] }];
   }
   if (message.kind === "system" && message.event.type === "keyChanged") {
-    return [{ ...sighting, source: "announcement", publicKeys: message.event.publicKeys }];
+    return [{ ...observation, source: "announcement", publicKeys: message.event.publicKeys }];
   }
   return [];
 }
@@ -51,7 +51,7 @@ export async function readMessages(
   snapshots: DocumentSnapshot[],
 ): Promise<ChatMessage[]> {
   const messages: ChatMessage[] = [];
-  const sightings: KeySighting[] = [];
+  const observations: KeyObservation[] = [];
   let sliceStartTime = performance.now();
 
   for (const snapshot of snapshots) {
@@ -63,14 +63,14 @@ export async function readMessages(
     const { id, conversationId, senderId, sentAt, updatedAt } = header;
     const content = message ? await decryptMessage(session, message) : INVALID_CONTENT;
     messages.push({ id, conversationId, senderId, sentAt, updatedAt, content });
-    if (message) sightings.push(...listKeySightings(message));
+    if (message) observations.push(...listKeyObservations(message));
 
     if (performance.now() - sliceStartTime > SLICE_DURATION_MS) {
       await yieldToEventLoop();
       sliceStartTime = performance.now();
     }
   }
-  await recordKeySightings(session, sightings);
+  await recordKeyObservations(session, observations);
   return messages;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { countSpotsLeft, type Plan, type PlanState } from "@domain/plans/plan";
+import { getRemainingCapacity, type Plan, type PlanState } from "@domain/plans/plan";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
@@ -27,7 +27,9 @@ export function AttendeePreview({ plan, state }: { plan: Plan; state: PlanState 
         {isActive && plan.capacity !== null && (
           <Tag
             label={
-              state === "full" ? t("noSpotsLeft") : t("spotsLeft", { count: countSpotsLeft(plan) })
+              state === "full"
+                ? t("noSpotsLeft")
+                : t("spotsLeft", { count: getRemainingCapacity(plan) })
             }
           />
         )}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { countSpotsLeft, getParticipation, type Plan } from "@domain/plans/plan";
+import { getRemainingCapacity, getParticipation, type Plan } from "@domain/plans/plan";
 import type { Coordinates } from "@domain/schemas";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { ColorBlock } from "@/components/ui/ColorBlock";
@@ -28,7 +28,7 @@ export function FeaturedPlanCard({ plan, position }: { plan: Plan; position: Coo
   const avatarIds = [...useVisibleAttendeeIds(plan), plan.hostId].slice(0, AVATAR_COUNT);
   const accent = CATEGORY_ACCENTS[plan.category];
   const { onFill } = accents[accent];
-  const canJoin = getParticipation(plan, userId) === "none" && countSpotsLeft(plan) > 0;
+  const canJoin = getParticipation(plan, userId) === "none" && getRemainingCapacity(plan) > 0;
   const startTime = formatDate(plan.startsAt, "time");
 
   return (

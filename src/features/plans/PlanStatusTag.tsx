@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { countSpotsLeft, getParticipation, type Plan } from "@domain/plans/plan";
+import { getRemainingCapacity, getParticipation, type Plan } from "@domain/plans/plan";
 import { Tag } from "@/components/ui/Tag";
 import { useSession } from "@/hooks/contexts";
 
@@ -18,6 +18,6 @@ export function PlanStatusTag({ plan, isOnAccent = false }: PlanStatusTagProps) 
   if (participation === "attendee") {
     return <Tag variant={variant} icon="check" label={t("status.going")} />;
   }
-  if (countSpotsLeft(plan) > 0) return null;
+  if (getRemainingCapacity(plan) > 0) return null;
   return <Tag variant={isOnAccent ? "ink" : "muted"} label={t("status.full")} />;
 }

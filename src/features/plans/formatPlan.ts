@@ -1,13 +1,13 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { getDistanceMeters } from "@domain/plans/distance";
-import { countSpotsLeft, getPlanPin, type Plan, type PlanDetails } from "@domain/plans/plan";
+import { getRemainingCapacity, getPlanPin, type Plan, type PlanDetails } from "@domain/plans/plan";
 import type { Coordinates } from "@domain/schemas";
 import { DAY_MS } from "@domain/time";
 import { formatDate } from "@/locales/formatTime";
 import { i18n } from "@/locales/i18n";
 
 /** A list shows the spots left, in place of the attendees, from this count down. */
-const FEW_SPOTS_COUNT = 3;
+const LOW_CAPACITY_THRESHOLD = 3;
 
 export function joinCaptions(...captions: (string | null)[]): string {
   return captions.filter((caption) => caption !== null).join(" · ");
@@ -31,9 +31,9 @@ export function formatDistance(plan: PlanDetails, position: Coordinates | null):
 
 /** "6 going", or "3 spots left" when the plan is nearly full. */
 export function formatAttendance(plan: Plan): string {
-  const spotCount = countSpotsLeft(plan);
-  if (spotCount > 0 && spotCount <= FEW_SPOTS_COUNT) {
-    return i18n.t("plans:spotsLeft", { count: spotCount });
+  const remainingCapacity = getRemainingCapacity(plan);
+  if (remainingCapacity > 0 && remainingCapacity <= LOW_CAPACITY_THRESHOLD) {
+    return i18n.t("plans:spotsLeft", { count: remainingCapacity });
   }
   return plan.attendeeIds.length === 0
     ? i18n.t("plans:nobodyYet")

@@ -8,14 +8,14 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { radii } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
-/** A screen whose content starts at the top edge. A veil keeps the status bar readable over it. */
+/** A screen whose content starts at the top edge. A scrim keeps the status bar readable over it. */
 export function ProfileFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.frame}>
       {children}
-      <View style={[styles.statusBarVeil, { height: top }]} />
+      <View style={[styles.statusBarScrim, { height: top }]} />
     </View>
   );
 }
@@ -45,7 +45,7 @@ export function ProfileSkeleton({ leading, failureReason, onRetry }: ProfileSkel
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  statusBarVeil: {
+  statusBarScrim: {
     position: "absolute",
     top: 0,
     left: 0,

@@ -31,7 +31,7 @@ export function createTargetSet<Item>(
   observer: TargetObserver,
 ): TargetSet<Item> {
   // One malformed document must not hold back the rest of its page.
-  const lenientSchema = schema.nullable().catch(null);
+  const nullOnErrorSchema = schema.nullable().catch(null);
   const values = new Map<string, Item | null>();
   const loadedIds = new Set<string>();
   const watchCounts = new Map<string, number>();
@@ -57,7 +57,7 @@ export function createTargetSet<Item>(
   // Unlike `getDoc`, a listener waits for a lost connection to return.
   function startListening(id: string): void {
     if (listeners.has(id)) return;
-    const unsubscribe = listenToDocument(doc(collection, id), lenientSchema, {
+    const unsubscribe = listenToDocument(doc(collection, id), nullOnErrorSchema, {
       onValue: (value) => handleValue(id, value),
       onFailure: (reason) =>
         reason === "forbidden" ? handleValue(id, null) : observer.onFailure(reason),

@@ -49,8 +49,12 @@ export function getMediaUri(
 }
 
 /** The URI that `getMediaUri` has already resolved, for showing it in the first render. */
-export function peekMediaUri(session: Session, reference: MediaReference, rendition: Rendition) {
-  return getFileCache(session).peekUri(getCacheName(reference, rendition));
+export function getCachedMediaUri(
+  session: Session,
+  reference: MediaReference,
+  rendition: Rendition,
+) {
+  return getFileCache(session).getCachedUri(getCacheName(reference, rendition));
 }
 
 /** Drops a cached file that could not be shown, so that the next attempt downloads it. */

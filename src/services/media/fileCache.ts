@@ -6,7 +6,7 @@ type WriteParts = Parameters<MediaDirectory["writeFile"]>[1];
 /** Files of bounded total size. The least recently used go first. */
 interface FileCache {
   /** The URI of a file that `getOrWrite` has already resolved in this run. */
-  peekUri(name: string): string | undefined;
+  getCachedUri(name: string): string | undefined;
   /** Resolves to the file's URI. Calls for one name share one write. */
   getOrWrite(name: string, writeParts: WriteParts): Promise<string>;
   remove(name: string): Promise<void>;
@@ -63,7 +63,7 @@ export function openFileCache(directory: MediaDirectory, maxByteCount: number): 
   }
 
   return {
-    peekUri: (name) => entries.get(name)?.uri,
+    getCachedUri: (name) => entries.get(name)?.uri,
     getOrWrite(name, writeParts) {
       const pendingUri =
         pendingUris.get(name) ??

@@ -26,10 +26,10 @@ async function openTestChannel(send, { storage = createMemoryStorage(), isOnline
 }
 
 const listSentIds = (send) => send.mock.calls.map(([item]) => item.id);
-const hangForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 it("shows an item before it is persisted or sent", async () => {
-  const { enqueue, getItems } = await openTestChannel(hangForever);
+  const { enqueue, getItems } = await openTestChannel(createPendingPromise);
 
   void enqueue("a");
 
@@ -56,7 +56,7 @@ it("keeps the order of one orderKey across a retry", async () => {
 });
 
 it("sends another orderKey while one item is slow", async () => {
-  const send = jest.fn(hangForever);
+  const send = jest.fn(createPendingPromise);
   const { enqueue } = await openTestChannel(send);
 
   await Promise.all([enqueue("a", "first"), enqueue("b", "second")]);
