@@ -1,6 +1,7 @@
 import type { University } from "@domain/accounts/university";
 import type { Award } from "@domain/tokens/award";
 import { getRankingPath, type Score } from "@domain/tokens/ranking";
+import { splitIntoChunks } from "@domain/splitIntoChunks";
 import type { Identity } from "@/services/session/identity";
 import { firestore } from "../../functions/src/core/firebase";
 import { awardTokens } from "../../functions/src/tokens/awardTokens";
@@ -27,9 +28,9 @@ export async function awardTestTokens(
 /** Stores scores without their events or accounts, for a long ranking. */
 export async function createTestScores(universityId: string, period: string, scores: Score[]) {
   const ranking = firestore.doc(getRankingPath(universityId, period));
-  for (let index = 0; index < scores.length; index += 500) {
+  for (const chunk of splitIntoChunks(scores, 500)) {
     const batch = firestore.batch();
-    for (const score of scores.slice(index, index + 500)) {
+    for (const score of chunk) {
       batch.set(ranking.collection("scores").doc(score.id), toScoreDocument(score));
     }
     await batch.commit();

@@ -7,11 +7,9 @@ import {
   type DeviceKeys,
 } from "@domain/chats/conversation";
 import { parseDocument, parseOptionalDocument } from "@domain/documents";
-import { firestore } from "../core/firebase";
+import { splitIntoChunks } from "@domain/splitIntoChunks";
+import { firestore, MAX_IN_FILTER_LENGTH } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
-
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_LENGTH = 30;
 
 export function getConversationReference(conversationId: string) {
   return firestore.doc(`conversations/${conversationId}`);
@@ -37,9 +35,8 @@ export async function readDeviceKeys(
 ): Promise<DeviceKeys> {
   const activeDevices = firestore.collection("devices").where("revoked", "==", false);
   const deviceKeys: DeviceKeys = {};
-  for (let index = 0; index < userIds.length; index += MAX_IN_FILTER_LENGTH) {
-    const batchIds = userIds.slice(index, index + MAX_IN_FILTER_LENGTH);
-    const snapshot = await transaction.get(activeDevices.where("userId", "in", batchIds));
+  for (const chunk of splitIntoChunks(userIds, MAX_IN_FILTER_LENGTH)) {
+    const snapshot = await transaction.get(activeDevices.where("userId", "in", chunk));
     for (const document of snapshot.docs) {
       const { id, userId, publicKey } = parseDocument(deviceSchema, document);
       deviceKeys[id] = { userId, publicKey };

@@ -6,3 +6,6 @@ const app = initializeApp();
 
 export const auth = getAuth(app);
 export const firestore = getFirestore(app);
+
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_LENGTH = 30;

@@ -2,11 +2,9 @@ import { parseDocument } from "@domain/documents";
 import { pushTokenSchema, type PushToken } from "@domain/notifications/push";
 import { idSchema } from "@domain/schemas";
 import type { z } from "zod";
+import { splitIntoChunks } from "@domain/splitIntoChunks";
 import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
-import { firestore } from "../core/firebase";
-import { splitIntoChunks } from "./splitIntoChunks";
-
-const MAX_IN_FILTER_SIZE = 30;
+import { firestore, MAX_IN_FILTER_LENGTH } from "../core/firebase";
 
 /** `pushTokens/{deviceId}`: no client reads or writes it. */
 const deviceTokenSchema = pushTokenSchema.extend({ id: idSchema, userId: idSchema });
@@ -33,7 +31,7 @@ export async function savePushToken(userId: string, deviceId: string, pushToken:
 
 export async function listDeviceTokens(userIds: string[]): Promise<DeviceToken[]> {
   const results = await Promise.all(
-    splitIntoChunks(userIds, MAX_IN_FILTER_SIZE).map((chunk) =>
+    splitIntoChunks(userIds, MAX_IN_FILTER_LENGTH).map((chunk) =>
       pushTokens.where("userId", "in", chunk).get(),
     ),
   );

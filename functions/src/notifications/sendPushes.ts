@@ -4,13 +4,13 @@ import { RING_TIMEOUT_MS } from "@domain/calls/call";
 import { CATEGORIES_BY_TYPE, notificationSettingsSchema } from "@domain/notifications/notification";
 import { RINGTONE_FILE_NAME } from "@domain/notifications/push";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@domain/time";
+import { splitIntoChunks } from "@domain/splitIntoChunks";
 import { findUser } from "../core/accounts";
 import { firestore } from "../core/firebase";
 import type { NotificationEvent } from "./NotificationEvent";
 import type { OutgoingPush, PushSender } from "./PushSender";
 import { getPushBody } from "./pushTexts";
 import { deletePushTokens, type DeviceToken } from "./pushTokens";
-import { splitIntoChunks } from "./splitIntoChunks";
 
 const MAX_PUSHES_PER_REQUEST = 500;
 const TTLS_MS: Record<string, number> = { call: RING_TIMEOUT_MS, planReminder: HOUR_MS };

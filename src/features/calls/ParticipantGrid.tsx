@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { splitIntoChunks } from "@domain/splitIntoChunks";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -48,9 +49,7 @@ export function ParticipantGrid({ view }: { view: CallView }) {
     { userId, videoSource: selfVideoSource, isMuted, isConnected: true, isMirrored: isFrontCamera },
   ];
   const columnCount = tiles.length > 2 ? 2 : 1;
-  const rows = Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, index) =>
-    tiles.slice(index * columnCount, (index + 1) * columnCount),
-  );
+  const rows = splitIntoChunks(tiles, columnCount);
   return (
     <View style={styles.grid}>
       {rows.map((row, index) => (

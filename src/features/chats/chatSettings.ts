@@ -4,7 +4,7 @@ import { chatSettingsSchema, type ChatSettings } from "@domain/chats/conversatio
 import { createId } from "@/services/crypto/createId";
 import { createRemoteQuery } from "@/services/session/remoteValue";
 import { defineSessionSingleton } from "@/services/session/session";
-import { catchDenial } from "./catchDenial";
+import { catchDenial } from "@/services/firebase/catchDenial";
 
 export type SettingValues = Omit<ChatSettings, "id">;
 

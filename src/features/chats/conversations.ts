@@ -9,8 +9,8 @@ import { listenToQuery } from "@/services/firebase/listeners";
 import { defineRemoteDocuments } from "@/services/session/remoteValue";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
 import { recordKeyObservations } from "./knownKeys";
-import { createPersistedStore } from "./persistedStore";
-import { catchDenial } from "./catchDenial";
+import { createPersistedStore } from "@/services/session/persistedStore";
+import { catchDenial } from "@/services/firebase/catchDenial";
 
 const stateSchema = z.object({ conversations: z.array(conversationSchema).optional() });
 type ConversationsState = z.infer<typeof stateSchema>;

@@ -25,7 +25,7 @@ import { PROVISIONAL_UPDATED_AT } from "./chatMessage";
 import { fetchConversation, getConversationList } from "./conversations";
 import { fetchMessage } from "./messageReader";
 import { getMessageSync } from "./messageSync";
-import { catchDenial } from "./catchDenial";
+import { catchDenial } from "@/services/firebase/catchDenial";
 import { receiveMessages } from "./receiveMessages";
 import { getThread } from "./threads";
 

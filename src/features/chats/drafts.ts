@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
-import { createPersistedStore } from "./persistedStore";
+import { createPersistedStore } from "@/services/session/persistedStore";
 
 /** More code units than any message may have. It keeps a huge paste from filling the storage. */
 const MAX_DRAFT_LENGTH = 70_000;

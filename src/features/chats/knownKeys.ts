@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
-import { createPersistedStore } from "./persistedStore";
+import { createPersistedStore } from "@/services/session/persistedStore";
 
 const MAX_USER_COUNT = 2000;
 const MAX_KEY_COUNT = 20;

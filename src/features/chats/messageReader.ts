@@ -16,7 +16,7 @@ import { openContentKey, openSealed } from "@/services/crypto/sealing";
 import type { Session } from "@/services/session/session";
 import type { ChatContent, ChatMessage } from "./chatMessage";
 import { recordKeyObservations, type KeyObservation } from "./knownKeys";
-import { catchDenial } from "./catchDenial";
+import { catchDenial } from "@/services/firebase/catchDenial";
 
 /** How long decryption may hold the JS thread before input and rendering get a turn. */
 const SLICE_DURATION_MS = 12;

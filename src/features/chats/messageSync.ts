@@ -7,7 +7,7 @@ import { getFailureReason } from "@/services/firebase/failureReason";
 import { defineSessionSingleton } from "@/services/session/session";
 import { queryChanges, SYNC_PAGE_SIZE } from "./messageQueries";
 import { readMessages } from "./messageReader";
-import { createPersistedStore } from "./persistedStore";
+import { createPersistedStore } from "@/services/session/persistedStore";
 import { receiveMessages } from "./receiveMessages";
 
 /** A server timestamp is not commit order, so reading resumes a little before the last message. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
-import { createPersistedStore } from "./persistedStore";
+import { createPersistedStore } from "@/services/session/persistedStore";
 import { applyOwnReceipt, EMPTY_SUMMARY, summarySchema, type Summary } from "./summary";
 
 const summariesSchema = z.object({ summaries: z.record(z.string(), summarySchema) });

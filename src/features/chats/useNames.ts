@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getPartnerId, type Conversation } from "@domain/chats/conversation";
+import { getFirstName } from "@domain/accounts/getFirstName";
 import { useSession } from "@/hooks/contexts";
 import { useDisplayName, useUser } from "@/hooks/useUser";
 
@@ -14,5 +15,5 @@ export function useShortName(userId: string): string {
   const { t } = useTranslation();
   const user = useUser(userId);
   if (userId === useSession().userId) return t("you");
-  return user === null ? t("deletedUser") : (user?.displayName.split(" ")[0] ?? "");
+  return user === null ? t("deletedUser") : getFirstName(user?.displayName ?? "");
 }

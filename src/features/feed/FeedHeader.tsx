@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MINUTE_MS } from "@domain/time";
+import { getFirstName } from "@domain/accounts/getFirstName";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -28,7 +29,8 @@ export function FeedHeader() {
   const { userId } = useSession();
   const { width } = useWindowDimensions();
   const university = useUniversity();
-  const [name] = useOwnUser()?.displayName.split(" ") ?? [];
+  const user = useOwnUser();
+  const name = user ? getFirstName(user.displayName) : undefined;
   const partOfDay = getPartOfDay(useNow(MINUTE_MS));
 
   return (

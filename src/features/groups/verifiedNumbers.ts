@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createPersistedStore } from "@/features/chats/persistedStore";
+import { createPersistedStore } from "@/services/session/persistedStore";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
 
 const stateSchema = z.object({ numbersByUser: z.record(z.string(), z.string().nullable()) });

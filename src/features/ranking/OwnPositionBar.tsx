@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Score } from "@domain/tokens/ranking";
+import { getFirstName } from "@domain/accounts/getFirstName";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { useBottomInset } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -9,7 +10,6 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useSession } from "@/hooks/contexts";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
-import { getFirstName } from "./getFirstName";
 import { useRankedUser } from "./useRankedUser";
 import type { OwnPosition } from "./useRanking";
 

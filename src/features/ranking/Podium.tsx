@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Score } from "@domain/tokens/ranking";
+import { getFirstName } from "@domain/accounts/getFirstName";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { ColorBlock } from "@/components/ui/ColorBlock";
 import { Text } from "@/components/ui/Text";
@@ -9,7 +10,6 @@ import { Touchable } from "@/components/ui/Touchable";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
-import { getFirstName } from "./getFirstName";
 import { useRankedUser } from "./useRankedUser";
 
 export const PODIUM_HEIGHT = 250;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import type { StoryGroup } from "@domain/stories/storyGroups";
+import { getFirstName } from "@domain/accounts/getFirstName";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { Icon } from "@/components/ui/Icon";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
@@ -72,7 +73,7 @@ function AuthorCircle({ group: { authorId, firstUnseen } }: { group: StoryGroup 
   return (
     <StoryCircle
       ring={firstUnseen ? "unseen" : "seen"}
-      name={name.split(" ")[0] || " "}
+      name={getFirstName(name) || " "}
       accessibilityLabel={t(firstUnseen ? "bar.unseenLabel" : "bar.seenLabel", { name })}
       onPress={() => navigation.navigate("StoryViewer", { authorId })}
     >

@@ -1,6 +1,6 @@
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Session } from "@/services/session/session";
+import type { Session } from "./session";
 
 interface PersistedStore<State> {
   store: StoreApi<State>;
@@ -10,7 +10,7 @@ interface PersistedStore<State> {
   save(): Promise<boolean>;
 }
 
-/** A store that the cache never evicts, for the small state that makes chats usable offline. */
+/** A store that the cache never evicts, for small state that must outlast a restart. */
 export function createPersistedStore<State extends object>(
   session: Session,
   cacheKey: string,

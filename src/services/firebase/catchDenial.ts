@@ -1,4 +1,4 @@
-import { getFailureReason } from "@/services/firebase/failureReason";
+import { getFailureReason } from "./failureReason";
 
 /** Resolves to null when the rules deny `request`, which they also do for a missing document. */
 export async function catchDenial<Result>(request: Promise<Result>): Promise<Result | null> {
