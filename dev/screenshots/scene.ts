@@ -24,3 +24,6 @@ export interface Scene {
   prepare?(page: Page): Promise<void>;
   play(context: SceneContext): Promise<void>;
 }
+
+/** Matches the requests of Firestore listeners, for `page.route`. */
+export const FIRESTORE_LISTEN_URL = /Firestore\/Listen/;

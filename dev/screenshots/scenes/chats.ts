@@ -11,7 +11,7 @@ import {
   writeSystemMessage,
 } from "../../seed/chatWriters";
 import { getSeededIdentity } from "../../seed/students";
-import type { Scene } from "../scene";
+import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 
 const LONG_CHAT_LENGTH = 70;
 
@@ -119,7 +119,7 @@ export const scenes: Scene[] = [
     path: "/chats",
     // Holds back only the requests that add one of the chat listeners.
     prepare: async (page) => {
-      await page.route("**/Listen/channel*", (route) =>
+      await page.route(FIRESTORE_LISTEN_URL, (route) =>
         /recipientIds/.test(route.request().postData() ?? "") ? undefined : route.continue(),
       );
     },

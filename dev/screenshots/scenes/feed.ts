@@ -2,10 +2,9 @@ import type { Page } from "playwright-core";
 import { firestore } from "../../../functions/src/core/firebase";
 import { createTestPost } from "../../../test/support/feedFactories";
 import { getSeededIdentity } from "../../seed/students";
-import type { Scene } from "../scene";
+import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 
 const NEW_POST_ID = "post-liwei-umbrella";
-const LISTEN_URL = /Firestore\/Listen/;
 const PICTURE_LOAD_MS = 2000;
 
 async function scrollList(page: Page, distance: number): Promise<void> {
@@ -115,12 +114,12 @@ export const scenes: Scene[] = [
     path: "/profile",
     async play({ page, capture, press, waitForText, setOnline, t }) {
       await waitForText(t("feed:grid.emptyTitle"));
-      await page.route(LISTEN_URL, (route) => route.abort());
+      await page.route(FIRESTORE_LISTEN_URL, (route) => route.abort());
       await press(t("people:profile.saved"));
       await capture("loading");
       await setOnline(false);
       await capture("offline");
-      await page.unroute(LISTEN_URL);
+      await page.unroute(FIRESTORE_LISTEN_URL);
       await setOnline(true);
       await waitForText(t("feed:saved.emptyTitle"));
       await capture("full");

@@ -3,9 +3,7 @@ import { languageSchema } from "@domain/accounts/user";
 import { i18n } from "@/locales/i18n";
 import { getPushBody } from "../../../functions/src/notifications/pushTexts";
 import { seedNotifications } from "../../seed/seedNotifications";
-import type { Scene } from "../scene";
-
-const FIRESTORE_LISTEN_URL = "**/google.firestore.v1.Firestore/Listen/**";
+import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 
 /** Answers a poll of the stand-in gateway with one push. */
 function deliverPush(route: Route): Promise<void> {

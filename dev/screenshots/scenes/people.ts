@@ -1,7 +1,7 @@
 import { Timestamp } from "firebase-admin/firestore";
 import { DAY_MS } from "@domain/time";
 import { firestore } from "../../../functions/src/core/firebase";
-import type { Scene } from "../scene";
+import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 
 export const scenes: Scene[] = [
   {
@@ -126,7 +126,7 @@ export const scenes: Scene[] = [
     path: "/search",
     async play({ capture, page, waitForText, t }) {
       await waitForText(t("people:search.prompt.title"));
-      await page.route("**/Listen/**", () => {});
+      await page.route(FIRESTORE_LISTEN_URL, () => {});
       await page.getByLabel(t("people:search.label")).fill("hana");
       // The row has no name, since its user never loads.
       await page.getByRole("button", { name: /^$/ }).last().click();
