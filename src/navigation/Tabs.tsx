@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { AssistantScreen } from "@/features/assistant/AssistantScreen";
 import { ChatsScreen } from "@/features/chats/ChatsScreen";
 import { FeedScreen } from "@/features/feed/FeedScreen";
-import { PlansScreen } from "@/features/plans/PlansScreen";
+import { PlansScreen } from "@/features/plans/list/PlansScreen";
 import { OwnProfileScreen } from "@/features/profile/OwnProfileScreen";
 import type { TabRoutes } from "./routes";
 import { TabCapsule } from "./TabCapsule";

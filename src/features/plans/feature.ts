@@ -1,8 +1,8 @@
 import type { PlanCategory } from "@domain/plans/plan";
 import type { Feature } from "@/navigation/routes";
-import { PlanAttendeesScreen } from "./PlanAttendeesScreen";
-import { PlanDetailScreen } from "./PlanDetailScreen";
-import { PlanFormScreen } from "./PlanFormScreen";
+import { PlanAttendeesScreen } from "./detail/PlanAttendeesScreen";
+import { PlanDetailScreen } from "./detail/PlanDetailScreen";
+import { PlanFormScreen } from "./form/PlanFormScreen";
 import { getPlanChannel } from "./planWrites";
 
 export type PlanRoutes = {

@@ -12,7 +12,7 @@ import { AttendeePreview } from "./AttendeePreview";
 import { PlanFacts } from "./PlanFacts";
 import { PlanFooter } from "./PlanFooter";
 import { PlanHero } from "./PlanHero";
-import { PlanLoader } from "./PlanLoader";
+import { PlanLoader } from "../PlanLoader";
 import { PlanMenu } from "./PlanMenu";
 
 export function PlanDetailScreen({ route }: ScreenProps<"PlanDetail">) {

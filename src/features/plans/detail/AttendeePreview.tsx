@@ -7,7 +7,7 @@ import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/styles/metrics";
 import { AttendeeRow } from "./AttendeeRow";
-import { useVisibleAttendeeIds } from "./useVisibleAttendeeIds";
+import { useVisibleAttendeeIds } from "../useVisibleAttendeeIds";
 
 const PREVIEW_COUNT = 4;
 

@@ -3,7 +3,7 @@ import { getPlanPin, isPlanActive, type Plan, type PlanCategory } from "@domain/
 import type { Coordinates } from "@domain/schemas";
 import { formatDay } from "@/locales/formatTime";
 import { i18n } from "@/locales/i18n";
-import type { PlanScope } from "./planLists";
+import type { PlanScope } from "../planLists";
 
 export interface PlanFilter {
   scope: PlanScope;

@@ -12,12 +12,12 @@ import { formatDate } from "@/locales/formatTime";
 import { accents } from "@/styles/colors";
 import { radii, sizes, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
-import { CATEGORY_ACCENTS } from "./categoryStyles";
-import { formatAttendance, formatDistance, joinCaptions } from "./formatPlan";
-import { JoinButton } from "./JoinButton";
-import { PlanBanner } from "./PlanBanner";
-import { PlanStatusTag } from "./PlanStatusTag";
-import { useVisibleAttendeeIds } from "./useVisibleAttendeeIds";
+import { CATEGORY_ACCENTS } from "../categoryStyles";
+import { formatAttendance, formatDistance, joinCaptions } from "../formatPlan";
+import { JoinButton } from "../JoinButton";
+import { PlanBanner } from "../PlanBanner";
+import { PlanStatusTag } from "../PlanStatusTag";
+import { useVisibleAttendeeIds } from "../useVisibleAttendeeIds";
 
 const AVATAR_COUNT = 3;
 

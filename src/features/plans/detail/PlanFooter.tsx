@@ -16,8 +16,8 @@ import { Notice } from "@/components/ui/Notice";
 import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { spacing } from "@/styles/metrics";
-import { JoinButton } from "./JoinButton";
-import { usePlanAction } from "./usePlanAction";
+import { JoinButton } from "../JoinButton";
+import { usePlanAction } from "../usePlanAction";
 
 export function PlanFooter({ plan, state }: { plan: Plan; state: PlanState }) {
   const { t } = useTranslation("plans");

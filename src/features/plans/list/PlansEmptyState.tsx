@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { CATEGORY_ACCENTS } from "./categoryStyles";
+import { CATEGORY_ACCENTS } from "../categoryStyles";
 import type { PlanFilter } from "./planListItems";
 
 interface PlansEmptyStateProps {

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/hooks/contexts";
 import { useDisplayName } from "@/hooks/useUser";
 import { spacing } from "@/styles/metrics";
-import { usePlanAction } from "./usePlanAction";
+import { usePlanAction } from "../usePlanAction";
 
 /** Opens the attendee's profile. The host can also remove them. */
 export function AttendeeRow({ plan, userId }: { plan: Plan; userId: string }) {

@@ -4,7 +4,7 @@ import type { PlanDetails } from "@domain/plans/plan";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
-import { CategoryTile } from "./CategoryTile";
+import { CategoryTile } from "../CategoryTile";
 
 interface PlanSummaryProps {
   details: PlanDetails;

@@ -7,8 +7,8 @@ import { OfflineNotice } from "@/components/ui/Notice";
 import { Screen, useBottomInset } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
 import { AttendeeRow } from "./AttendeeRow";
-import { PlanLoader } from "./PlanLoader";
-import { useVisibleAttendeeIds } from "./useVisibleAttendeeIds";
+import { PlanLoader } from "../PlanLoader";
+import { useVisibleAttendeeIds } from "../useVisibleAttendeeIds";
 
 export function PlanAttendeesScreen({ route }: ScreenProps<"PlanAttendees">) {
   return (

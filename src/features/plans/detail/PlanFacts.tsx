@@ -8,9 +8,9 @@ import { useUniversity } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { formatDay } from "@/locales/formatTime";
 import { addPlanToCalendar, openDirections } from "./externalApps";
-import { formatDistance, formatTimeRange } from "./formatPlan";
-import { PermissionFailureNotice } from "./PermissionFailureNotice";
-import { usePosition } from "./usePosition";
+import { formatDistance, formatTimeRange } from "../formatPlan";
+import { PermissionFailureNotice } from "../PermissionFailureNotice";
+import { usePosition } from "../usePosition";
 
 /** When, where and who hosts. */
 export function PlanFacts({ plan, now }: { plan: Plan; now: number }) {

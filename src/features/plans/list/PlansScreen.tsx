@@ -9,12 +9,12 @@ import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useIsSuspended } from "@/hooks/useAccount";
 import { spacing } from "@/styles/metrics";
-import { getPlanFailureTexts } from "./formatPlan";
+import { getPlanFailureTexts } from "../formatPlan";
 import { PlanFilterChips } from "./PlanFilterChips";
 import { PlanList } from "./PlanList";
 import { NO_FILTER } from "./planListItems";
-import { PlansSkeleton } from "./PlansSkeleton";
-import { usePosition } from "./usePosition";
+import { PlansSkeleton } from "../PlansSkeleton";
+import { usePosition } from "../usePosition";
 
 export function PlansScreen() {
   const { t } = useTranslation(["plans", "common"]);

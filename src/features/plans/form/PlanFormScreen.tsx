@@ -3,8 +3,8 @@ import { createEmptyPlanForm, toPlanFormValues, type PlanFormValues } from "@dom
 import { useSession } from "@/hooks/contexts";
 import type { ScreenProps } from "@/navigation/routes";
 import { PlanForm } from "./PlanForm";
-import { PlanLoader } from "./PlanLoader";
-import { createPlan, getPlanChannel, updatePlan } from "./planWrites";
+import { PlanLoader } from "../PlanLoader";
+import { createPlan, getPlanChannel, updatePlan } from "../planWrites";
 
 export function PlanFormScreen(props: ScreenProps<"PlanForm">) {
   const session = useSession();

@@ -12,9 +12,9 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatDate } from "@/locales/formatTime";
 import type { QueueItem } from "@/services/queue/queueTypes";
 import { spacing } from "@/styles/metrics";
-import { getPlanFailureTexts } from "./formatPlan";
+import { getPlanFailureTexts } from "../formatPlan";
 import { PlanSummary, usePlanCardStyles } from "./PlanSummary";
-import { getPlanChannel } from "./planWrites";
+import { getPlanChannel } from "../planWrites";
 
 /** A plan that waits to be published, or a draft that could not be. */
 export function QueuedPlanRow({ item }: { item: QueueItem<PlanDetails> }) {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { planCategorySchema } from "@domain/plans/plan";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { NO_FILTER, type PlanFilter } from "./planListItems";
-import type { PlanScope } from "./planLists";
+import type { PlanScope } from "../planLists";
 
 interface PlanFilterChipsProps {
   filter: PlanFilter;

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { Plan } from "@domain/plans/plan";
 import type { Coordinates } from "@domain/schemas";
 import { Touchable } from "@/components/ui/Touchable";
-import { formatAttendance, formatDistance, formatTimeRange, joinCaptions } from "./formatPlan";
-import { PlanStatusTag } from "./PlanStatusTag";
+import { formatAttendance, formatDistance, formatTimeRange, joinCaptions } from "../formatPlan";
+import { PlanStatusTag } from "../PlanStatusTag";
 import { PlanSummary, usePlanCardStyles } from "./PlanSummary";
 
 export function PlanRow({ plan, position }: { plan: Plan; position: Coordinates | null }) {

@@ -1,10 +1,14 @@
 import { createEventInCalendarAsync } from "expo-calendar/legacy";
 import { openURL } from "expo-linking";
 import { Platform, Share } from "react-native";
-import { createTestCampus } from "../../../test/support/factories";
-import { createTestPlan, readTestPlan, waitForPlanChat } from "../../../test/support/planFactories";
-import { renderAppAt } from "../../../test/support/renderAppAt";
-import { waitUntil } from "../../../test/support/waitUntil";
+import { createTestCampus } from "../../../../test/support/factories";
+import {
+  createTestPlan,
+  readTestPlan,
+  waitForPlanChat,
+} from "../../../../test/support/planFactories";
+import { renderAppAt } from "../../../../test/support/renderAppAt";
+import { waitUntil } from "../../../../test/support/waitUntil";
 
 jest.mock("expo-calendar/legacy", () => ({
   createEventInCalendarAsync: jest.fn(async () => ({})),

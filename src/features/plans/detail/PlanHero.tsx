@@ -4,9 +4,9 @@ import { ACTIVE_PLAN_STATES, type Plan, type PlanState } from "@domain/plans/pla
 import { ColorBlock } from "@/components/ui/ColorBlock";
 import { Tag } from "@/components/ui/Tag";
 import { radii, spacing } from "@/styles/metrics";
-import { CATEGORY_ACCENTS } from "./categoryStyles";
-import { PlanBanner } from "./PlanBanner";
-import { PlanStatusTag } from "./PlanStatusTag";
+import { CATEGORY_ACCENTS } from "../categoryStyles";
+import { PlanBanner } from "../PlanBanner";
+import { PlanStatusTag } from "../PlanStatusTag";
 
 export function PlanHero({ plan, state }: { plan: Plan; state: PlanState }) {
   const { t } = useTranslation("plans");

@@ -8,7 +8,7 @@ import { useUniversity } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { getCurrentCoordinates, requestLocationPermission } from "@/services/location";
 import { ChoiceField } from "./ChoiceField";
-import { PermissionFailureNotice } from "./PermissionFailureNotice";
+import { PermissionFailureNotice } from "../PermissionFailureNotice";
 import type { PlanFormState } from "./usePlanForm";
 
 function isSamePoint(pin: Coordinates | null, point: Coordinates | null | undefined): boolean {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@domain/time";
-import { buildTestPlan } from "../../../test/support/planFactories";
-import { setPhoneTimeZone } from "../../../test/support/timeZone";
-import { formatTimeRange } from "./formatPlan";
+import { buildTestPlan } from "../../../../test/support/planFactories";
+import { setPhoneTimeZone } from "../../../../test/support/timeZone";
+import { formatTimeRange } from "../formatPlan";
 import { filterPlans, groupPlansByDay, NO_FILTER } from "./planListItems";
 
 setPhoneTimeZone("Europe/London");

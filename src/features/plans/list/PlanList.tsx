@@ -18,11 +18,11 @@ import type { EntryList } from "@/services/entries/entryListTypes";
 import { radii, spacing } from "@/styles/metrics";
 import { FeaturedPlanCard } from "./FeaturedPlanCard";
 import { filterPlans, groupPlansByDay, type PlanFilter, type PlanListItem } from "./planListItems";
-import { getPlanList } from "./planLists";
+import { getPlanList } from "../planLists";
 import { PlanRow } from "./PlanRow";
 import { PlansEmptyState } from "./PlansEmptyState";
-import { PlansSkeleton } from "./PlansSkeleton";
-import { getPlanChannel } from "./planWrites";
+import { PlansSkeleton } from "../PlansSkeleton";
+import { getPlanChannel } from "../planWrites";
 import { QueuedPlanRow } from "./QueuedPlanRow";
 
 interface PlanListProps {

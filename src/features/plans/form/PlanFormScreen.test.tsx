@@ -2,13 +2,13 @@ import { requestForegroundPermissionsAsync } from "expo-location";
 import { parseDocument } from "@domain/documents";
 import { planSchema } from "@domain/plans/plan";
 import { MINUTE_MS } from "@domain/time";
-import { firestore } from "../../../functions/src/core/firebase";
-import { formatPickerText } from "../../../test/fakes/FakeDateTimePicker";
-import { createTestCampus } from "../../../test/support/factories";
-import { createTestPlan } from "../../../test/support/planFactories";
-import { openPlansTab } from "../../../test/support/planSteps";
-import { setPhoneTimeZone } from "../../../test/support/timeZone";
-import { waitUntil } from "../../../test/support/waitUntil";
+import { firestore } from "../../../../functions/src/core/firebase";
+import { formatPickerText } from "../../../../test/fakes/FakeDateTimePicker";
+import { createTestCampus } from "../../../../test/support/factories";
+import { createTestPlan } from "../../../../test/support/planFactories";
+import { openPlansTab } from "../../../../test/support/planSteps";
+import { setPhoneTimeZone } from "../../../../test/support/timeZone";
+import { waitUntil } from "../../../../test/support/waitUntil";
 
 jest.mock("expo-location", () => ({
   getForegroundPermissionsAsync: async () => ({ granted: false }),

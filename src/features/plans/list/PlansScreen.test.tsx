@@ -1,9 +1,9 @@
 import { fireEvent } from "@testing-library/react-native";
 import { getCurrentPositionAsync, getForegroundPermissionsAsync } from "expo-location";
 import { DAY_MS } from "@domain/time";
-import { createTestBlock, createTestCampus } from "../../../test/support/factories";
-import { createTestPlan } from "../../../test/support/planFactories";
-import { openPlansTab } from "../../../test/support/planSteps";
+import { createTestBlock, createTestCampus } from "../../../../test/support/factories";
+import { createTestPlan } from "../../../../test/support/planFactories";
+import { openPlansTab } from "../../../../test/support/planSteps";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},

@@ -8,7 +8,7 @@ import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/hooks/contexts";
 import { sharePlan } from "./externalApps";
-import { usePlanAction } from "./usePlanAction";
+import { usePlanAction } from "../usePlanAction";
 
 /** The header's actions: share, and a menu to edit and cancel, or to report. */
 export function PlanMenu({ plan, isActive }: { plan: Plan; isActive: boolean }) {
