@@ -2,7 +2,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { startChats } from "@/features/chats/chatEngine";
 import type { ChatContent } from "@/features/chats/chatMessage";
 import { getConversationList } from "@/features/chats/conversations";
-import { sendMessage } from "@/features/chats/outbox";
+import { sendMessage } from "@/features/chats/sending/outbox";
 import { getSummaries, getSummary, markConversationRead } from "@/features/chats/summaries";
 import { createTypingReporter } from "@/features/chats/typing";
 import type { Session } from "@/services/session/session";

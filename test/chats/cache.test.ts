@@ -1,5 +1,5 @@
 import { getConversationList } from "@/features/chats/conversations";
-import { receiveMessages } from "@/features/chats/receiveMessages";
+import { receiveMessages } from "@/features/chats/receiving/receiveMessages";
 import { getSummary } from "@/features/chats/summaries";
 import { getThread } from "@/features/chats/threads";
 import { startChatClient } from "../support/chatClient";

@@ -1,8 +1,8 @@
 import { decryptPayload } from "@domain/chats/payload";
 import { encodeUtf8 } from "@domain/encoding";
 import { getKnownKeys } from "@/features/chats/knownKeys";
-import { HISTORY_PAGE_SIZE } from "@/features/chats/messageQueries";
-import { getMessageContentKey } from "@/features/chats/messageReader";
+import { HISTORY_PAGE_SIZE } from "@/features/chats/receiving/messageQueries";
+import { getMessageContentKey } from "@/features/chats/receiving/messageReader";
 import { getSummary, markConversationRead } from "@/features/chats/summaries";
 import { getThread } from "@/features/chats/threads";
 import { answerMessages } from "../../dev/classmate/answerMessages";

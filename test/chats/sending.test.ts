@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "@domain/time";
 import { getConversationList } from "@/features/chats/conversations";
-import { deleteMessage, sendMessage } from "@/features/chats/outbox";
+import { deleteMessage, sendMessage } from "@/features/chats/sending/outbox";
 import { stageMedia } from "@/services/media/stagedMedia";
 import { syncDeviceKeys } from "../../functions/src/chats/syncDeviceKeys";
 import { firestore } from "../../functions/src/core/firebase";

@@ -1,6 +1,6 @@
 import { startChats } from "@/features/chats/chatEngine";
-import { getMessageSync } from "@/features/chats/messageSync";
-import { getOutbox, sendMessage } from "@/features/chats/outbox";
+import { getMessageSync } from "@/features/chats/receiving/messageSync";
+import { getOutbox, sendMessage } from "@/features/chats/sending/outbox";
 import { getThread } from "@/features/chats/threads";
 import type { Identity } from "@/services/session/identity";
 import {

@@ -2,8 +2,8 @@ import type { Session } from "@/services/session/session";
 import { getChatSettings } from "./chatSettings";
 import { getConversationList } from "./conversations";
 import { getDrafts } from "./drafts";
-import { getMessageSync } from "./messageSync";
-import { getOutbox } from "./outbox";
+import { getMessageSync } from "./receiving/messageSync";
+import { getOutbox } from "./sending/outbox";
 import { getReceiptSync } from "./receipts";
 
 /** Starts receiving, sending and acknowledging messages for the rest of the session. */

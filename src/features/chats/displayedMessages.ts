@@ -1,6 +1,6 @@
 import { getMessageStatus, type MessageStatus, type Watermarks } from "@domain/chats/receipt";
 import type { ChatContent, ChatMessage } from "./chatMessage";
-import type { OutboxItem, OutgoingContent } from "./outboxPayload";
+import type { OutboxItem, OutgoingContent } from "./sending/outboxPayload";
 
 /** A stored message, or one that is still in the outbox. */
 export interface DisplayedMessage extends Omit<ChatMessage, "content" | "updatedAt"> {

@@ -9,8 +9,8 @@ import {
   PROVISIONAL_UPDATED_AT,
   type ChatMessage,
 } from "./chatMessage";
-import { HISTORY_PAGE_SIZE, queryHistory } from "./messageQueries";
-import { fetchMessage, readMessages } from "./messageReader";
+import { HISTORY_PAGE_SIZE, queryHistory } from "./receiving/messageQueries";
+import { fetchMessage, readMessages } from "./receiving/messageReader";
 
 /** How many of a conversation's latest messages stay in memory and in the cache. */
 const TAIL_LENGTH = 200;

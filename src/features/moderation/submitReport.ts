@@ -1,6 +1,6 @@
 import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 import { getReportId, type ReportForm, type ReportTarget } from "@domain/moderation/report";
-import { getMessageContentKey } from "@/features/chats/messageReader";
+import { getMessageContentKey } from "@/features/chats/receiving/messageReader";
 import { requireNetwork } from "@/services/session/requireNetwork";
 import type { Session } from "@/services/session/session";
 

@@ -1,6 +1,6 @@
 import type { Post } from "@domain/feed/post";
 import { openDirectConversation } from "@/features/chats/conversations";
-import { sendMessage } from "@/features/chats/outbox";
+import { sendMessage } from "@/features/chats/sending/outbox";
 import type { Session } from "@/services/session/session";
 
 /** Queues `text` as an encrypted direct message to the story's author. */

@@ -17,8 +17,8 @@ import { playImpactHaptic } from "@/services/haptics";
 import { spacing } from "@/styles/metrics";
 import type { DisplayedMessage } from "../displayedMessages";
 import { getDraft, getDrafts, setDraft } from "../drafts";
-import { sendMessage } from "../outbox";
-import type { OutgoingContent } from "../outboxPayload";
+import { sendMessage } from "../sending/outbox";
+import type { OutgoingContent } from "../sending/outboxPayload";
 import { createTypingReporter } from "../typing";
 import { MessageQuote } from "./Quote";
 

@@ -7,7 +7,7 @@ import { useSession } from "@/hooks/contexts";
 import { describeFailure } from "@/locales/describeFailure";
 import { getFailureReason } from "@/services/firebase/failureReason";
 import type { DisplayedMessage } from "../displayedMessages";
-import { deleteMessage } from "../outbox";
+import { deleteMessage } from "../sending/outbox";
 import { MessageSheet } from "./MessageSheet";
 import type { MessageRowData } from "./threadRows";
 

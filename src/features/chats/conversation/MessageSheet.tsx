@@ -7,7 +7,7 @@ import { useToast } from "@/components/ui/Toast";
 import { useSession } from "@/hooks/contexts";
 import { spacing } from "@/styles/metrics";
 import { isAnswerable, type DisplayedMessage } from "../displayedMessages";
-import { sendMessage } from "../outbox";
+import { sendMessage } from "../sending/outbox";
 import { MessageQuote } from "./Quote";
 import { ReactionPicker } from "./ReactionPicker";
 import { useThreadActions } from "./threadContext";

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useSession } from "@/hooks/contexts";
 import { describeFailure } from "@/locales/describeFailure";
 import { sizes } from "@/styles/metrics";
-import { getOutbox } from "../outbox";
+import { getOutbox } from "../sending/outbox";
 
 interface RetryNoteProps {
   itemId: string;

@@ -3,7 +3,7 @@ import type { MessageStatus, Watermarks } from "@domain/chats/receipt";
 import { MINUTE_MS } from "@domain/time";
 import type { ChatMessage } from "../chatMessage";
 import { applyOutbox, getDisplayedStatus, type DisplayedMessage } from "../displayedMessages";
-import type { OutboxItem } from "../outboxPayload";
+import type { OutboxItem } from "../sending/outboxPayload";
 import { collectReactions, type Reaction } from "./reactions";
 
 /** Messages of one sender that follow each other this closely are drawn as one cluster. */

@@ -7,7 +7,7 @@ import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { getKnownKeys } from "../knownKeys";
-import { getOutbox } from "../outbox";
+import { getOutbox } from "../sending/outbox";
 import { getSummaries, getSummary } from "../summaries";
 import { getThread } from "../threads";
 import { addKeyNotices } from "./keyNotices";

@@ -2,7 +2,7 @@ import { getPartnerId, type Conversation } from "@domain/chats/conversation";
 import type { MessageStatus } from "@domain/chats/receipt";
 import { DEFAULT_SETTINGS, type SettingValues } from "../chatSettings";
 import { applyOutbox, getDisplayedStatus, type DisplayedMessage } from "../displayedMessages";
-import type { OutboxItem } from "../outboxPayload";
+import type { OutboxItem } from "../sending/outboxPayload";
 import { countUnread, EMPTY_SUMMARY, type Summary } from "../summary";
 
 export const CHAT_FILTERS = ["all", "unread", "groups", "plans"] as const;

@@ -4,7 +4,7 @@ import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { reloadChats } from "../chatEngine";
 import { getConversationList } from "../conversations";
-import { getMessageSync } from "../messageSync";
+import { getMessageSync } from "../receiving/messageSync";
 
 export function useChatListStatus() {
   const session = useSession();

@@ -5,7 +5,7 @@ import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { getChatSettings } from "../chatSettings";
 import { getConversationList } from "../conversations";
 import { getDrafts } from "../drafts";
-import { getOutbox } from "../outbox";
+import { getOutbox } from "../sending/outbox";
 import { getSummaries } from "../summaries";
 import { createChatRows, type ChatRowData } from "./chatRows";
 

@@ -21,13 +21,13 @@ import { sealForDevices } from "@/services/crypto/sealing";
 import { DeferredFailure, PermanentFailure } from "@/services/queue/queueTypes";
 import type { Session } from "@/services/session/session";
 import { getRemoteAccount } from "@/services/session/sharedDocuments";
-import { PROVISIONAL_UPDATED_AT } from "./chatMessage";
-import { fetchConversation, getConversationList } from "./conversations";
-import { fetchMessage } from "./messageReader";
-import { getMessageSync } from "./messageSync";
+import { PROVISIONAL_UPDATED_AT } from "../chatMessage";
+import { fetchConversation, getConversationList } from "../conversations";
+import { fetchMessage } from "../receiving/messageReader";
+import { getMessageSync } from "../receiving/messageSync";
 import { catchDenial } from "@/services/firebase/catchDenial";
-import { receiveMessages } from "./receiveMessages";
-import { getThread } from "./threads";
+import { receiveMessages } from "../receiving/receiveMessages";
+import { getThread } from "../threads";
 
 /** The server's times have microsecond precision. */
 const TIME_STEP_MS = 0.001;

@@ -14,8 +14,8 @@ import { Failure } from "@domain/failure";
 import { yieldToEventLoop } from "@/services/crypto/keyring";
 import { openContentKey, openSealed } from "@/services/crypto/sealing";
 import type { Session } from "@/services/session/session";
-import type { ChatContent, ChatMessage } from "./chatMessage";
-import { recordKeyObservations, type KeyObservation } from "./knownKeys";
+import type { ChatContent, ChatMessage } from "../chatMessage";
+import { recordKeyObservations, type KeyObservation } from "../knownKeys";
 import { catchDenial } from "@/services/firebase/catchDenial";
 
 /** How long decryption may hold the JS thread before input and rendering get a turn. */

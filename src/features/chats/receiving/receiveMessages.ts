@@ -1,8 +1,8 @@
 import type { Session } from "@/services/session/session";
-import type { ChatMessage } from "./chatMessage";
-import { updateSummaries } from "./summaries";
-import { applyMessages } from "./summary";
-import { getThread } from "./threads";
+import type { ChatMessage } from "../chatMessage";
+import { updateSummaries } from "../summaries";
+import { applyMessages } from "../summary";
+import { getThread } from "../threads";
 
 /** Applies new and changed messages to their threads and summaries. Resolves to whether they are stored. */
 export async function receiveMessages(session: Session, messages: ChatMessage[]): Promise<boolean> {

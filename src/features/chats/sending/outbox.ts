@@ -7,9 +7,9 @@ import { discardStagedMedia } from "@/services/media/stagedMedia";
 import { removeUploadedMedia, uploadMedia } from "@/services/media/uploadMedia";
 import { DeferredFailure, type SendContext, type WriteChannel } from "@/services/queue/queueTypes";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
-import { getConversationList } from "./conversations";
+import { getConversationList } from "../conversations";
 import { deliverMessage, deliverTombstone } from "./deliverMessage";
-import type { DisplayedMessage } from "./displayedMessages";
+import type { DisplayedMessage } from "../displayedMessages";
 import {
   outboxPayloadSchema,
   outgoingContentSchema,

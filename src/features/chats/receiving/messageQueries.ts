@@ -12,7 +12,7 @@ import {
   type DocumentSnapshot,
 } from "firebase/firestore";
 import type { Session } from "@/services/session/session";
-import type { ChatMessage } from "./chatMessage";
+import type { ChatMessage } from "../chatMessage";
 
 export const HISTORY_PAGE_SIZE = 50;
 export const SYNC_PAGE_SIZE = 500;
