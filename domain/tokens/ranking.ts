@@ -1,8 +1,6 @@
-import { tz } from "@date-fns/tz";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { z } from "zod";
 import { idSchema, timestampSchema } from "../schemas";
-import { getDayKey } from "../time";
+import { DAY_MS, getDayKey } from "../time";
 
 export const ALL_TIME_PERIOD = "allTime";
 export const RANKING_PAGE_SIZE = 20;
@@ -25,7 +23,10 @@ export function getRankingPath(universityId: string, period: string): string {
 
 /** The period of the week that contains `time`: the date of its Monday in `timeZone`. */
 export function getWeekPeriod(time: number, timeZone: string): string {
-  return getDayKey(startOfISOWeek(time, { in: tz(timeZone) }).getTime(), timeZone);
+  // A day key parses as midnight UTC, where every day has the same length.
+  const day = new Date(getDayKey(time, timeZone));
+  const daysSinceMonday = (day.getUTCDay() + 6) % 7;
+  return getDayKey(day.getTime() - daysSinceMonday * DAY_MS, "UTC");
 }
 
 /** More points first, then the earlier achiever, then the lower user id. */
