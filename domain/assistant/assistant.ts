@@ -23,7 +23,7 @@ export type AssistantTurn = z.infer<typeof assistantTurnSchema>;
 
 /** `assistantQuotas/{userId}`: the questions asked on the day `dayKey`. Written only by the server. */
 export const assistantQuotaSchema = z.object({ dayKey: z.string(), questionCount: z.int() });
-export type AssistantQuota = z.infer<typeof assistantQuotaSchema>;
+type AssistantQuota = z.infer<typeof assistantQuotaSchema>;
 
 export function countRemainingQuestions(quota: AssistantQuota | null, dayKey: string): number {
   return DAILY_QUESTION_LIMIT - (quota?.dayKey === dayKey ? quota.questionCount : 0);

@@ -33,7 +33,7 @@ export const postSchema = z.object({
 export type Post = z.infer<typeof postSchema>;
 
 /** What the author chooses. */
-export type PostContent = Pick<Post, "text" | "media" | "isStory" | "audience">;
+type PostContent = Pick<Post, "text" | "media" | "isStory" | "audience">;
 
 export function getStoryExpiry(story: Pick<Post, "createdAt">): number {
   return story.createdAt + STORY_LIFETIME_MS;

@@ -1,7 +1,7 @@
 import type { Friendship } from "./relationship";
 
 /** A friendship from one user's side. `incoming` and `outgoing` are pending requests. */
-export type FriendStatus = "none" | "incoming" | "outgoing" | "friends";
+type FriendStatus = "none" | "incoming" | "outgoing" | "friends";
 
 export function getFriendStatus(friendship: Friendship | undefined, userId: string): FriendStatus {
   if (!friendship) return "none";

@@ -30,7 +30,6 @@ export const moderationActionSchema = reportTargetSchema.extend({
   reportCount: z.int(),
   createdAt: timestampSchema,
 });
-export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
 export function isSuspension(decision: Decision): boolean {
   return decision === "suspendForWeek" || decision === "suspendPermanently";

@@ -74,6 +74,5 @@ export const notificationSettingsSchema = z.object({
   plans: z.boolean().default(true),
   friends: z.boolean().default(true),
 } satisfies Record<NotificationCategory, z.ZodType>);
-export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export const DEFAULT_NOTIFICATION_SETTINGS = notificationSettingsSchema.parse({});

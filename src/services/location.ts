@@ -9,7 +9,7 @@ import { Failure } from "@domain/failure";
 import type { Coordinates } from "@domain/schemas";
 
 /** `askable`: the system prompt can still appear. `denied`: only the system settings can grant it. */
-export type LocationPermission = "granted" | "askable" | "denied";
+type LocationPermission = "granted" | "askable" | "denied";
 
 function toLocationPermission(response: LocationPermissionResponse): LocationPermission {
   if (response.granted) return "granted";

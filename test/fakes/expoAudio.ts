@@ -33,7 +33,9 @@ export async function requestRecordingPermissionsAsync() {
   return { granted: fakeAudio.isMicrophoneGranted };
 }
 
-export const getRecordingPermissionsAsync = requestRecordingPermissionsAsync;
+export async function getRecordingPermissionsAsync() {
+  return { granted: fakeAudio.isMicrophoneGranted };
+}
 
 export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
   fakeAudio.mode = mode;

@@ -4,7 +4,7 @@ import express, { type Response } from "express";
 import { LOOPBACK_HOST } from "../../dev/ports";
 import { addCleanup } from "./cleanup";
 
-export interface ModelBehavior {
+interface ModelBehavior {
   /** Answers every request with this HTTP error. */
   errorStatus?: number;
   /** The completion: streamed one by one, or joined. */
@@ -14,7 +14,7 @@ export interface ModelBehavior {
   transcription?: { text: string; language?: string };
 }
 
-export interface ModelRequest {
+interface ModelRequest {
   path: string;
   authorization: string | undefined;
   /** Parsed JSON, or the multipart body as Latin-1 text. */

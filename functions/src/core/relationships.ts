@@ -44,7 +44,7 @@ export async function listFriendIds(userId: string): Promise<string[]> {
 }
 
 /** Refuses with the same `notFound` for a missing user, another university and a block. */
-export async function getVisibleUser(viewer: Account, userId: string): Promise<User> {
+async function getVisibleUser(viewer: Account, userId: string): Promise<User> {
   const [user, isBlocked] = await Promise.all([
     findUser(userId),
     isBlockedEitherWay(viewer.id, userId),

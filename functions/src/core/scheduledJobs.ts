@@ -1,7 +1,7 @@
 import { onSchedule } from "firebase-functions/scheduler";
 import { firestore } from "./firebase";
 
-export type UniversityJob = (universityId: string, now: number) => Promise<void>;
+type UniversityJob = (universityId: string, now: number) => Promise<void>;
 
 /** Runs `runJob` for every university on `schedule`. One university's failure stops no other. */
 export function createScheduledJob(schedule: string, runJob: UniversityJob) {

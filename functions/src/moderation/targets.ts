@@ -10,7 +10,7 @@ import type { Report, ReportTarget } from "@domain/moderation/report";
 import { planSchema } from "@domain/plans/plan";
 import { firestore } from "../core/firebase";
 
-export interface ReportedContent extends Preview {
+interface ReportedContent extends Preview {
   authorId: string;
 }
 

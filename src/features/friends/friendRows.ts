@@ -3,7 +3,7 @@ import type { Friendship } from "@domain/friends/relationship";
 
 const SECTIONS = ["incoming", "friends", "outgoing"] as const;
 
-export type FriendListRow =
+type FriendListRow =
   | { type: "caption"; key: string; section: (typeof SECTIONS)[number]; total: number }
   | { type: "user"; key: string; userId: string };
 

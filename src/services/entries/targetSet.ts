@@ -8,7 +8,7 @@ interface TargetObserver {
 }
 
 /** The documents that a list's entries name. A target is null when it is missing or denied. */
-export interface TargetSet<Item> {
+interface TargetSet<Item> {
   get(id: string): Item | null | undefined;
   /** Stores a value that came from the cache or from the user's own write. */
   put(id: string, value: Item | null): void;

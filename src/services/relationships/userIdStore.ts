@@ -3,7 +3,7 @@ import type { RemoteValue } from "../session/remoteValue";
 import type { Session } from "../session/session";
 
 /** `userIds` keeps its identity until its members change. */
-export type UserIdStore = StoreApi<{ userIds: ReadonlySet<string> }>;
+type UserIdStore = StoreApi<{ userIds: ReadonlySet<string> }>;
 
 /** Keeps `sources` live for the rest of the session, and derives a set of user ids from them. */
 export function createUserIdStore(
