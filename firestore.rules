@@ -316,6 +316,7 @@ service cloud.firestore {
     // ---- Posts and stories ----
 
     // An entry names a target and who may list it. The target's own rule decides who reads that.
+    // Entries allow get as well as list: the SDK checks a cached entry by getting it.
     function isEntryForRequester() {
       return isActiveDevice()
         && (resource.data.audienceKey == request.auth.uid
@@ -398,7 +399,7 @@ service cloud.firestore {
     }
 
     match /feedEntries/{entryId} {
-      allow list: if isEntryForRequester();
+      allow read: if isEntryForRequester();
     }
 
     match /posts/{postId} {
@@ -428,7 +429,7 @@ service cloud.firestore {
       }
 
       match /commentEntries/{entryId} {
-        allow list: if isEntryForRequester() && canReadPost(getPost(postId));
+        allow read: if isEntryForRequester() && canReadPost(getPost(postId));
       }
 
       match /comments/{commentId} {

@@ -19,7 +19,7 @@ export function createFeedFunctions(services: FunctionServices) {
         const { before, after } = data;
         if (hasListingChanged(postEntryKind, data)) await syncEntries(postEntryKind, after.ref);
         if (after.get("isStory") && !after.get("expiresAt")) await stampStoryExpiry(after.ref);
-        if (!after.exists) await removePostRemains(before, services);
+        if (before.exists && !after.exists) await removePostRemains(before, services);
       },
     ),
 

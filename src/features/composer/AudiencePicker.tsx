@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { audienceSchema, type Audience } from "@domain/schemas";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { Chip } from "@/components/ui/Chip";
@@ -14,14 +13,9 @@ export function AudiencePicker({ audience, onChange }: AudiencePickerProps) {
   const { t } = useTranslation("feed");
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <Chip icon={audience} label={t(`audience.${audience}`)} onPress={openSheet} />
+      <Chip icon={audience} label={t(`audience.${audience}`)} onPress={() => setIsOpen(true)} />
       <ActionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

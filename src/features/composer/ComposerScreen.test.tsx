@@ -47,7 +47,7 @@ it("publishes each photo of a story as its own story, with the text on the first
   await app.type("Post text", "Today");
   await app.press("Choose photos or a video");
   await app.findByLabelText("Remove photo 2");
-  fireEvent(app.getByRole("switch", { name: "Story" }), "valueChange", true);
+  fireEvent(app.getByLabelText("Story"), "valueChange", true);
   await app.press("Post");
 
   expect(await waitForPosts(user, 2)).toMatchObject([

@@ -63,6 +63,8 @@ export function createEntryList<Item extends { id: string }>(
   function publishItems(): void {
     const rows = listRows();
     const items = rows.map((row) => row.item);
+    // While further pages load, no rows does not yet mean an empty list.
+    if (items.length === 0 && store.getState().hasMore) return;
     if (shallow(items, store.getState().items)) return;
     store.setState({ items });
     void session.cache.writeEvictable(cacheKey, rows.slice(0, MAX_CACHED_ITEM_COUNT));
