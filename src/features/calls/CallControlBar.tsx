@@ -1,23 +1,17 @@
-import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
+import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
+import { PermissionNotice } from "@/components/ui/PermissionNotice";
 import { darkColors } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import type { ActiveCall } from "./activeCall";
 import { RoundControl } from "./RoundControl";
 
 function CameraFailureNotice({ reason }: { reason: string | null }) {
-  const { t } = useTranslation(["calls", "common"]);
+  const { t } = useTranslation("calls");
   if (reason !== "cameraRefused") return <FailureNotice reason={reason} />;
-  return (
-    <Notice
-      icon="videoOff"
-      message={t("cameraRefused")}
-      action={{ label: t("common:actions.openSettings"), onPress: () => void openSettings() }}
-    />
-  );
+  return <PermissionNotice icon="videoOff" message={t("cameraRefused")} />;
 }
 
 export function CallControlBar({ activeCall }: { activeCall: ActiveCall }) {

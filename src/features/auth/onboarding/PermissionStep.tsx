@@ -1,8 +1,8 @@
-import { openSettings } from "expo-linking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { FailureNotice, Notice } from "@/components/ui/Notice";
+import { FailureNotice } from "@/components/ui/Notice";
+import { PermissionNotice } from "@/components/ui/PermissionNotice";
 import { useAction } from "@/hooks/useAction";
 import { OnboardingPage, type OnboardingStepProps } from "./OnboardingPage";
 import { PermissionArtwork } from "./PermissionArtwork";
@@ -23,10 +23,7 @@ export function PermissionStep({ step, requestPermission, onDone }: PermissionSt
 
   const footer = isRefused ? (
     <>
-      <Notice
-        message={t(`onboarding.${step}.refused`)}
-        action={{ label: t("common:actions.openSettings"), onPress: openSettings }}
-      />
+      <PermissionNotice message={t(`onboarding.${step}.refused`)} />
       <Button label={t("common:actions.continue")} onPress={onDone} />
     </>
   ) : (
