@@ -24,7 +24,7 @@ import { ListPlaceholder } from "./ListPlaceholder";
 import { PostLoader } from "./PostLoader";
 
 /** Earlier comments appear below their button, and must not scroll it away. */
-const KEEP_POSITION = { disabled: true };
+const FREE_SCROLL_POSITION = { disabled: true };
 
 export function PostDetailScreen({ route }: ScreenProps<"PostDetail">) {
   return (
@@ -87,7 +87,7 @@ function PostWithComments({ post }: { post: Post }) {
         renderItem={({ item }) => <CommentRow comment={item} postAuthorId={post.authorId} />}
         refreshing={comments.isRefreshing}
         onRefresh={comments.refresh}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={FREE_SCROLL_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}

@@ -18,7 +18,7 @@ import { PostTile } from "./PostTile";
 
 const COLUMN_COUNT = 3;
 /** The header grows as the profile loads, and that must not scroll it out of view. */
-const KEEP_POSITION = { disabled: true };
+const FREE_SCROLL_POSITION = { disabled: true };
 
 interface PostGridProps {
   userId: string;
@@ -51,7 +51,7 @@ export function PostGrid({ userId, header, bottomInset, onRefresh }: PostGridPro
       refreshing={grid.isRefreshing}
       onRefresh={handleRefresh}
       onEndReached={grid.loadMore}
-      maintainVisibleContentPosition={KEEP_POSITION}
+      maintainVisibleContentPosition={FREE_SCROLL_POSITION}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={
