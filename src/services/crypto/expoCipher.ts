@@ -9,8 +9,11 @@ export const expoCipher: Cipher = {
     return sealed.combined();
   },
   async decrypt(key, sealed, additionalData) {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await AESEncryptionKey.import(key), {
+    const sealedData = AESSealedData.fromCombined(sealed);
+    const output = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), {
       additionalData,
     });
+    // Android returns its whole output buffer, which older versions make one tag too long.
+    return output.subarray(0, sealed.length - sealedData.ivSize - sealedData.tagSize);
   },
 };
