@@ -40,7 +40,10 @@ export function VideoSurface({
   });
 
   useEffect(() => configurePlayer(player, isMuted, isLooping), [player, isMuted, isLooping]);
-  useEffect(() => (isPlaying ? player.play() : player.pause()), [player, isPlaying]);
+  useEffect(() => {
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [player, isPlaying]);
   useEventListener(player, "playToEnd", () => onEnd?.());
   useEventListener(player, "statusChange", ({ status }) => status === "error" && onError());
   useEventListener(player, "timeUpdate", ({ currentTime }) => {
