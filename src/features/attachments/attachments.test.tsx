@@ -3,6 +3,7 @@ import { openSettings } from "expo-linking";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { uploadSpanishVoiceNote } from "../../../dev/seed/spanishVoiceNote";
+import { tombstoneMessage } from "../../../functions/src/chats/messages";
 import { fakeAudio, resetFakeAudio } from "../../../test/fakes/expoAudio";
 import {
   createTestDirectChat,
@@ -143,6 +144,15 @@ describe("playback", () => {
 
     await waitFor(() => expect(fakeAudio.recorder.isRecording).toBe(false));
     expect(app.getByLabelText("Send voice note")).toBeOnTheScreen();
+  });
+
+  it("stops when its message is deleted", async () => {
+    await renderPlayingNote();
+    const [message] = await listStoredMessages(conversation.id);
+
+    await tombstoneMessage(conversation.id, message.id);
+
+    await waitFor(() => expect(fakeAudio.players).toMatchObject([{ playing: false }]));
   });
 
   it("stops when the user leaves the chat", async () => {

@@ -44,3 +44,14 @@ export function useStopVoicePlaybackOnBlur(): void {
   const playback = getVoicePlayback(useSession());
   useFocusEffect(useCallback(() => playback.stop, [playback]));
 }
+
+/** Stops the voice note once `noteIds`, the notes of the focused screen, no longer include it. */
+export function useStopVoicePlaybackOnRemoval(noteIds: string[]): void {
+  const playback = getVoicePlayback(useSession());
+  useFocusEffect(
+    useCallback(() => {
+      const { current } = playback.store.getState();
+      if (current && !noteIds.includes(current.noteId)) playback.stop();
+    }, [playback, noteIds]),
+  );
+}

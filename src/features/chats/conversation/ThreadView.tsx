@@ -1,8 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Conversation } from "@domain/chats/conversation";
 import { OfflineNotice } from "@/components/ui/Notice";
+import { useStopVoicePlaybackOnRemoval } from "@/features/attachments/useVoicePlayback";
 import { SafetyNumberWarning } from "@/features/groups/SafetyNumberWarning";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { playSelectionHaptic } from "@/services/haptics";
@@ -20,6 +21,12 @@ import { ThreadSkeleton } from "./ThreadSkeleton";
 import { useSendRestriction } from "./useSendRestriction";
 import { useThreadRows } from "./useThreadRows";
 
+function listVoiceNoteIds(rows: ThreadRow[]): string[] {
+  return rows
+    .filter((row) => row.type === "message" && row.data.message.content.kind === "voice")
+    .map(({ key }) => key);
+}
+
 /** Everything below a conversation's header. */
 export function ThreadView({ conversation }: { conversation: Conversation }) {
   const isOnline = useIsOnline();
@@ -30,13 +37,13 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
   const [menuId, setMenuId] = useState<string | null>(null);
   const [replyTarget, setReplyTarget] = useState<DisplayedMessage | null>(null);
   const menuRow = rows.find(({ key }) => key === menuId);
+  useStopVoicePlaybackOnRemoval(useMemo(() => listVoiceNoteIds(rows), [rows]));
 
   const actions = useMemo<ThreadActions>(
     () => ({
       conversation,
       canSend,
       openMenu(messageId) {
-        Keyboard.dismiss();
         playSelectionHaptic();
         setMenuId(messageId);
       },
