@@ -34,7 +34,7 @@ const fieldsSchema = z.object({
 export type PlanFormValues = z.input<typeof fieldsSchema>;
 
 /** Parses the form into `PlanDetails`. `storedPlan` is the plan being edited, or null for a new one. */
-export function createPlanFormSchema(storedPlan: Plan | null, getNow: () => number) {
+export function createPlanFormSchema(storedPlan: Plan | null, getNow = () => Date.now()) {
   const attendeeCount = storedPlan?.attendeeIds.length ?? 0;
   return fieldsSchema
     .superRefine(({ startsAt, endsAt, capacity, visibility }, context) => {

@@ -13,7 +13,7 @@ export type PlanFormState = UseFormReturn<PlanFormValues, unknown, PlanDetails>;
 export function usePlanForm(defaultValues: PlanFormValues, storedPlan: Plan | null): PlanFormState {
   return useForm({
     defaultValues,
-    resolver: createZodResolver(createPlanFormSchema(storedPlan, () => Date.now())),
+    resolver: createZodResolver(createPlanFormSchema(storedPlan)),
   });
 }
 
