@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { Keyboard, ScrollView } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
@@ -29,6 +30,12 @@ export function ConfirmDialog({
   const styles = useStyles();
   // A portal renders at the root, outside the theme of a screen that is always dark.
   const theme = useTheme();
+
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
 
   function handleConfirm() {

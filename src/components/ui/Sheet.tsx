@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler } from "react-native";
+import { BackHandler, Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
@@ -33,8 +34,14 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext);
+
+  // The sheet would otherwise cover the screen that a call or a notification opens.
+  useEffect(() => navigation?.addListener("blur", () => modalRef.current?.dismiss()), [navigation]);
 
   useEffect(() => {
+    // The keyboard would cover the sheet.
+    Keyboard.dismiss();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       modalRef.current?.dismiss();
