@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { createRequiredContext } from "@/hooks/createRequiredContext";
 import { radii } from "@/styles/metrics";
@@ -15,25 +16,37 @@ export { useToast };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<string | null>(null);
-  const paddingBottom = useTabBarInset();
   return (
     <ToastContext value={setMessage}>
       {children}
       {message !== null && (
-        <Snackbar
-          key={message}
-          visible
-          duration={TOAST_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={{ paddingBottom }}
-          style={styles.toast}
-        >
-          <Text variant="bodySmall" tone="background">
-            {message}
-          </Text>
-        </Snackbar>
+        <Toast key={message} message={message} onDismiss={() => setMessage(null)} />
       )}
     </ToastContext>
+  );
+}
+
+function Toast({ message, onDismiss }: { message: string; onDismiss(): void }) {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = keyboardHeight + useTabBarInset();
+
+  // Snackbar is a live region, which only Android announces.
+  useEffect(() => {
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_DURATION_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={{ paddingBottom }}
+      style={styles.toast}
+    >
+      <Text variant="bodySmall" tone="background">
+        {message}
+      </Text>
+    </Snackbar>
   );
 }
 
