@@ -10,7 +10,8 @@ export const callsFeature: Feature<keyof CallRoutes> = {
   screens: {
     Call: {
       component: CallScreen,
-      options: { presentation: "fullScreenModal", animation: "fade" },
+      // Not a modal: iOS would draw it, and any screen opened from it, above sheets and toasts.
+      options: { animation: "fade", gestureEnabled: false },
     },
   },
   Overlay: CallOverlay,
