@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  // iOS shows these in its permission prompts. The English texts are in `plugins`.
+  locales: { es: "./assets/locales/es.json", fr: "./assets/locales/fr.json" },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     // A call's audio continues when the app leaves the screen.
