@@ -7,7 +7,8 @@ import { createBackendEnvironment } from "./environment";
 import { assertPortsFree, findProgram, SetupError } from "./prerequisites";
 import type { ProcessGroup } from "./processGroup";
 
-const ISOLATED_PORT_OFFSET = 10_000;
+const FIRST_PORT_OFFSET = 10_000;
+const PORT_OFFSET_STEP = 1000;
 
 /** Starts `emulatorNames` on the project that `writeFirebaseProject` and the build have written. */
 export async function startEmulators(
@@ -79,15 +80,20 @@ export async function startBackend(
   ]);
 }
 
-/** Starts a backend on ports of its own, unless `PORT_OFFSET` names one that is already running. */
-export async function provideBackend(
+/** Starts `backendCount` backends on ports of their own, unless `PORT_OFFSET` names a running one. */
+export async function provideBackends(
   group: ProcessGroup,
-): Promise<{ portOffset: number; isReused: boolean }> {
+  backendCount = 1,
+): Promise<{ portOffsets: [number, ...number[]]; isReused: boolean }> {
   const runningOffset = process.env.PORT_OFFSET;
-  if (runningOffset !== undefined) return { portOffset: Number(runningOffset), isReused: true };
+  if (runningOffset !== undefined) return { portOffsets: [Number(runningOffset)], isReused: true };
+
+  const portOffsets: [number, ...number[]] = [FIRST_PORT_OFFSET];
+  while (portOffsets.length < backendCount)
+    portOffsets.push(FIRST_PORT_OFFSET + portOffsets.length * PORT_OFFSET_STEP);
   console.log("Starting the emulators…");
-  await startBackend(group, { portOffset: ISOLATED_PORT_OFFSET });
-  return { portOffset: ISOLATED_PORT_OFFSET, isReused: false };
+  await Promise.all(portOffsets.map((portOffset) => startBackend(group, { portOffset })));
+  return { portOffsets, isReused: false };
 }
 
 export async function seedBackend(group: ProcessGroup, portOffset: number): Promise<void> {

@@ -1,12 +1,15 @@
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
-import { provideBackend, seedBackend } from "../backend/startBackend";
+import { provideBackends, seedBackend } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
 
 runScript(async (group) => {
   findChromium();
-  const { portOffset, isReused } = await provideBackend(group);
+  const {
+    portOffsets: [portOffset],
+    isReused,
+  } = await provideBackends(group);
   if (!isReused) await Promise.all([seedBackend(group, portOffset), startMetro(group, portOffset)]);
   return group.runCommand({
     command: "tsx",

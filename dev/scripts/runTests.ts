@@ -1,30 +1,37 @@
 import { execFileSync } from "node:child_process";
+import { availableParallelism } from "node:os";
 import { listMissingIndexes } from "../backend/checkIndexes";
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
-import { provideBackend } from "../backend/startBackend";
+import { provideBackends } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
+
+const MAX_WORKER_COUNT = 4;
 
 const jestArguments = process.argv.slice(2);
 
 runScript(async (group) => {
-  const testPaths = execFileSync("jest", ["--listTests", ...jestArguments], { encoding: "utf8" });
-  const needsPreview = testPaths.includes("/test/preview/");
+  const testPaths = execFileSync("jest", [...jestArguments, "--listTests"], { encoding: "utf8" })
+    .trim()
+    .split("\n");
+  const needsPreview = testPaths.some((path) => path.includes("/test/preview/"));
   if (needsPreview) findChromium();
 
-  const { portOffset, isReused } = await provideBackend(group);
-  if (needsPreview && !isReused) await startMetro(group, portOffset);
+  // The Firestore emulator delivers triggers one at a time, so workers that shared one would wait
+  // for each other's. Each gets a backend of its own, in test/support/jest/environment.js.
+  const workerCount = Math.min(availableParallelism(), testPaths.length, MAX_WORKER_COUNT);
+  const { portOffsets, isReused } = await provideBackends(group, workerCount);
+  if (needsPreview && !isReused) await startMetro(group, portOffsets[0]);
   const exitCode = await group.runCommand({
     command: "jest",
-    args: jestArguments,
-    env: createBackendEnvironment(portOffset),
+    args: [...jestArguments, `--maxWorkers=${portOffsets.length}`],
+    env: { WORKER_ENVIRONMENTS: JSON.stringify(portOffsets.map(createBackendEnvironment)) },
   });
 
-  const missingIndexes = await listMissingIndexes(portOffset);
-  if (missingIndexes.length === 0) return exitCode;
-  console.error(
-    `The tests ran queries that firestore.indexes.json has no index for:\n${missingIndexes.join("\n")}`,
-  );
+  const missingIndexes = new Set((await Promise.all(portOffsets.map(listMissingIndexes))).flat());
+  if (missingIndexes.size === 0) return exitCode;
+  console.error("The tests ran queries that firestore.indexes.json has no index for:");
+  console.error([...missingIndexes].join("\n"));
   return 1;
 });

@@ -23,7 +23,10 @@ function createOptions(overrides = {}) {
 }
 
 function runOperator(...args) {
-  return spawnSync("tsx", ["functions/src/operator/cli.ts", ...args], { encoding: "utf8" });
+  return spawnSync("tsx", ["functions/src/operator/cli.ts", ...args], {
+    encoding: "utf8",
+    env: process.env,
+  });
 }
 
 describe("university", () => {

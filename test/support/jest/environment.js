@@ -15,8 +15,20 @@ const NETWORK_GLOBAL_NAMES = [
   "URLSearchParams",
 ];
 
+/** The variables of this worker's backend. The browser preview is served for the first backend. */
+function selectBackendEnvironment(testPath) {
+  const environments = JSON.parse(process.env.WORKER_ENVIRONMENTS ?? "[]");
+  const isPreviewTest = testPath.includes("/test/preview/");
+  return environments[isPreviewTest ? 0 : Number(process.env.JEST_WORKER_ID) - 1];
+}
+
 /** Saves Node's network globals, which jest-expo replaces with mocks, for setupScreens.js to restore. */
 module.exports = class extends TestEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    Object.assign(this.global.process.env, selectBackendEnvironment(context.testPath));
+  }
+
   async setup() {
     await super.setup();
     this.global.nodeNetworkGlobals = Object.fromEntries(
