@@ -38,6 +38,8 @@ export async function openSession(services: SessionServices, identity: Identity)
     void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
     network.setState({ isOnline });
   });
+  // An earlier session may have closed offline: Android keeps the runtime when the activity ends.
+  if (network.getState().isOnline) void enableNetwork(firestore);
   const cache = await openCache(services.storage);
   const writeQueue = await openWriteQueue(cache, network);
   const closeCleanups: Cleanup[] = [unsubscribeFromConnectivity, writeQueue.close];
@@ -66,8 +68,6 @@ export async function openSession(services: SessionServices, identity: Identity)
       await cache.close();
       if (!isSignOut) return;
       await Promise.allSettled(signOutCleanups.map(async (cleanup) => cleanup()));
-      // The next session starts as online and learns the real state from `connectivity`.
-      if (!network.getState().isOnline) await enableNetwork(firestore);
     },
   };
 }
