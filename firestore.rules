@@ -423,6 +423,7 @@ service cloud.firestore {
 
       match /likes/{userId} {
         allow get, delete: if isOwner(userId);
+        allow list: if isOwner(resource.data.userId);
         allow create: if isOwner(userId)
           && canReactToPost(getPost(postId))
           && request.resource.data == { 'userId': userId, 'createdAt': request.time };

@@ -194,6 +194,17 @@ describe("likes", () => {
     });
   });
 
+  it.each([
+    ["allows", "friend"],
+    ["denies", "classmate"],
+  ] as const)("%s %s to query the friend's like", async (expected, role) => {
+    const likes = collection(connectAs(users[role]), "posts", postIds.university, "likes");
+
+    const request = getDocs(query(likes, where("userId", "==", users.friend.userId)));
+
+    expect(await getRuleDecision(request)).toBe(expected);
+  });
+
   it("denies listing who liked a post", async () => {
     const likes = collection(connectAs(users.friend), "posts", postIds.university, "likes");
 

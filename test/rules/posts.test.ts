@@ -168,6 +168,17 @@ describe("feed entries", () => {
     await assertFails(listEntriesAs("classmate", [university.id, users.friend.userId]));
   });
 
+  it.each([
+    ["allows", "classmate"],
+    ["denies", "outsider"],
+  ] as const)("%s %s to get an entry of the university", async (expected, role) => {
+    const post = await createTestPost(users.author);
+
+    const entry = doc(connectAs(users[role]), "feedEntries", `${post.id}:${university.id}`);
+
+    expect(await getRuleDecision(getDoc(entry))).toBe(expected);
+  });
+
   it("denies a client an entry of its own making", async () => {
     const entry = doc(connectAs(users.author), "feedEntries", createTestId());
 

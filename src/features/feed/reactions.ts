@@ -1,11 +1,11 @@
-import { deleteDoc, doc, serverTimestamp } from "firebase/firestore";
+import { deleteDoc, doc, query, serverTimestamp, where } from "firebase/firestore";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { idSchema } from "@domain/schemas";
 import { createId } from "@/services/crypto/createId";
 import { createDocumentOnce } from "@/services/firebase/createDocumentOnce";
-import { listenToDocument } from "@/services/firebase/listeners";
+import { listenToQuery } from "@/services/firebase/listeners";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
 
 const CACHE_KEY = "reactions";
@@ -55,6 +55,17 @@ function getReactionReference(session: Session, postId: string, field: ReactionC
     : doc(session.firestore, "accounts", session.userId, "savedPosts", postId);
 }
 
+/**
+ * Matches the one document. A listener on the document itself records its absence in the SDK's
+ * cache, and on the emulator that record can mask a write made at the same moment.
+ */
+function queryReaction(session: Session, postId: string, field: ReactionChange["field"]) {
+  return query(
+    getReactionReference(session, postId, field).parent,
+    field === "isLiked" ? where("userId", "==", session.userId) : where("targetId", "==", postId),
+  );
+}
+
 /** Resolves to false if the server already held the reaction. */
 async function writeReaction(session: Session, { postId, field, value }: ReactionChange) {
   const reference = getReactionReference(session, postId, field);
@@ -90,8 +101,8 @@ export function queueReaction(session: Session, change: ReactionChange): Promise
 /** Follows the user's like and save of one post, also from another device. Returns the release function. */
 export function watchReactions(session: Session, postId: string): () => void {
   const unsubscribers = reactionChangeSchema.shape.field.options.map((field) =>
-    listenToDocument(getReactionReference(session, postId, field), z.object({}), {
-      onValue: (document) => updateReactions(session, postId, { [field]: document !== null }),
+    listenToQuery(queryReaction(session, postId, field), z.object({}), {
+      onValue: (matches) => updateReactions(session, postId, { [field]: matches.length > 0 }),
       // Only a revoked device is denied these documents, and it is about to be signed out.
       onFailure: () => {},
     }),
