@@ -65,11 +65,13 @@ export function createPlansFunctions() {
     dropBlockedAttendees: onDocumentCreated(
       { document: "blocks/{blockId}", retry: true },
       ({ data }) =>
-        data && dropExcludedAttendees(data.get("blockerId"), data.get("blockedId"), Date.now()),
+        data?.exists &&
+        dropExcludedAttendees(data.get("blockerId"), data.get("blockedId"), Date.now()),
     ),
     dropUnfriendedAttendees: onDocumentDeleted(
       { document: "friendships/{pairId}", retry: true },
-      ({ data }) => data && dropExcludedAttendees(data.get("userA"), data.get("userB"), Date.now()),
+      ({ data }) =>
+        data?.exists && dropExcludedAttendees(data.get("userA"), data.get("userB"), Date.now()),
     ),
     endPlans: createScheduledJob("every 5 minutes", endPlans),
   };

@@ -30,7 +30,7 @@ export function createTokensFunctions() {
     awardPostTokens: onDocumentCreated(
       { document: "posts/{postId}", retry: true },
       async ({ data }) => {
-        if (!data) return;
+        if (!data?.exists) return;
         const post = parseDocument(awardedPostSchema, data);
         await awardTokens(await getUniversity(post.universityId), {
           userId: post.authorId,
