@@ -31,6 +31,8 @@ async function renderDirectChat(senderName = "tomas", text = QUESTION) {
   const messageId = await createTestMessage(chat.conversation, chat[senderName], text);
   const app = await renderAppAt(`chats/${chat.conversation.id}`, chat.maya);
   await app.findByText(text);
+  // This note appears when the history has loaded.
+  await app.findByText(/^Messages are end-to-end encrypted/);
   return { ...chat, app, messageId };
 }
 
