@@ -522,7 +522,7 @@ service cloud.firestore {
     }
 
     match /planEntries/{entryId} {
-      allow list: if isEntryForRequester();
+      allow read: if isEntryForRequester();
     }
 
     match /plans/{planId} {

@@ -110,6 +110,16 @@ describe("listing", () => {
     );
   });
 
+  it.each([
+    ["allows", "classmate"],
+    ["denies", "outsider"],
+  ])("%s the %s user a get of a university's entry", async (outcome, name) => {
+    const path = `planEntries/${createTestId()}`;
+    await firestore.doc(path).set({ audienceKey: users.host.universityId });
+
+    await assertOutcome(outcome, getDoc(doc(connectAs(users[name]), path)));
+  });
+
   it("denies writing an entry", async () => {
     const entry = doc(connectAs(users.host), "planEntries", createTestId());
 
