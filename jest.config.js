@@ -38,7 +38,7 @@ function createScreenProject(platform) {
 
 // *.test.ts runs in plain Node. *.test.tsx runs under both phone presets.
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   workerIdleMemoryLimit: "1500MB",
   projects: [
     { ...sharedConfig, displayName: "node", testMatch: ["**/*.test.ts"] },

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-const TIMEOUT_MS = 45_000;
+/** Longer than the minute for which the Firestore SDK backs off after a broken stream. */
+const TIMEOUT_MS = 100_000;
 const POLL_INTERVAL_MS = 25;
 
 /** Repeats `assertion` until it stops throwing, and resolves to its result. */

@@ -7,7 +7,7 @@ for (const [name, value] of Object.entries(globalThis.nodeNetworkGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 100_000 });
 
 beforeEach(() => {
   AppState.currentState = "active";
