@@ -18,8 +18,8 @@ runScript(async (group) => {
   const needsPreview = testPaths.some((path) => path.includes("/test/preview/"));
   if (needsPreview) findChromium();
 
-  // The Firestore emulator delivers triggers one at a time, so workers that shared one would wait
-  // for each other's. Each gets a backend of its own, in test/support/jest/environment.js.
+  // A backend runs one Function at a time, so workers that shared one would wait for each other's
+  // triggers. Each gets a backend of its own, in test/support/jest/environment.js.
   const workerCount = Math.min(availableParallelism(), testPaths.length, MAX_WORKER_COUNT);
   const { portOffsets, isReused } = await provideBackends(group, workerCount);
   if (needsPreview && !isReused) await startMetro(group, portOffsets[0]);
