@@ -16,7 +16,7 @@ import { QuestionBar } from "./QuestionBar";
 import { SuggestedQuestions } from "./SuggestedQuestions";
 import { useAssistant, useRemainingQuestionCount } from "./useAssistant";
 
-const FOLLOW_ANSWER = { autoscrollToBottomThreshold: 0.2, startRenderingFromBottom: true };
+const FOLLOW_ANSWER = { autoscrollToBottomThreshold: 0.5, startRenderingFromBottom: true };
 
 export function AssistantScreen() {
   const { t } = useTranslation(["assistant", "common"]);
@@ -66,12 +66,6 @@ export function AssistantScreen() {
         {remainingCount !== undefined && (
           <Tag variant="blue" label={t("remaining", { count: remainingCount })} />
         )}
-        {exchanges.length > 0 && (
-          <ClearHistoryButton
-            isDisabled={!isOnline || isStreaming}
-            clearHistory={assistant.clearHistory}
-          />
-        )}
       </Header>
       <OfflineNotice />
       <FailureNotice
@@ -84,6 +78,14 @@ export function AssistantScreen() {
         <Notice hasGutter icon="pending" message={t("quotaExhausted")} />
       )}
       <QuestionBar
+        leading={
+          exchanges.length > 0 && (
+            <ClearHistoryButton
+              isDisabled={!isOnline || isStreaming}
+              clearHistory={assistant.clearHistory}
+            />
+          )
+        }
         isDisabled={isDisabled}
         isStreaming={isStreaming}
         onAsk={askQuestion}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MAX_QUESTION_LENGTH, questionSchema } from "@domain/assistant/assistant";
 import { IconButton } from "@/components/ui/IconButton";
@@ -6,13 +6,14 @@ import { InputBar } from "@/components/ui/InputBar";
 import { playImpactHaptic } from "@/services/haptics";
 
 interface QuestionBarProps {
+  leading: ReactNode;
   isDisabled: boolean;
   isStreaming: boolean;
   onAsk(question: string): void;
   onStop(): void;
 }
 
-export function QuestionBar({ isDisabled, isStreaming, onAsk, onStop }: QuestionBarProps) {
+export function QuestionBar({ leading, isDisabled, isStreaming, onAsk, onStop }: QuestionBarProps) {
   const { t } = useTranslation(["assistant", "common"]);
   const [draft, setDraft] = useState("");
   const isTooLong = draft.trim() !== "" && !questionSchema.safeParse(draft).success;
@@ -30,6 +31,7 @@ export function QuestionBar({ isDisabled, isStreaming, onAsk, onStop }: Question
       onChangeText={setDraft}
       onSend={sendDraft}
       isDisabled={isDisabled}
+      leading={leading}
       sendVariant="blue"
       error={
         isTooLong ? t("common:validation.tooLong", { maxLength: MAX_QUESTION_LENGTH }) : undefined
