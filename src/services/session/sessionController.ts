@@ -26,6 +26,7 @@ export function createSessionController(
   startFeatures: (session: Session) => void,
 ): SessionController {
   const store = createStore<SessionState>(() => ({ status: "restoring" }));
+  let lastTransition = Promise.resolve();
 
   /** The account stops being readable when this device is revoked or the account is deleted. */
   function watchAccess(session: Session): void {
@@ -52,21 +53,26 @@ export function createSessionController(
     store.setState({ status: "signedOut" }, true);
   }
 
+  async function restoreSession(): Promise<void> {
+    const identity = await loadIdentity(services);
+    if (identity) await activateSession(identity);
+    else store.setState({ status: "signedOut" }, true);
+  }
+
+  async function closeSession(): Promise<void> {
+    const state = store.getState();
+    if (state.status === "signedIn") await state.session.close();
+  }
+
   return {
     store,
     endSession,
-    async restoreSession() {
-      const identity = await loadIdentity(services);
-      if (identity) await activateSession(identity);
-      else store.setState({ status: "signedOut" }, true);
-    },
+    // In call order, so that a session which is still opening does not outlive `close`.
+    restoreSession: () => (lastTransition = lastTransition.then(restoreSession)),
+    close: () => (lastTransition = lastTransition.then(closeSession)),
     async startSession(identity) {
       await saveIdentity(services, identity);
       await activateSession(identity);
-    },
-    async close() {
-      const state = store.getState();
-      if (state.status === "signedIn") await state.session.close();
     },
   };
 }
