@@ -1,3 +1,4 @@
+import { disableNetwork } from "firebase/firestore";
 import { startChats } from "@/features/chats/chatEngine";
 import { getMessageSync } from "@/features/chats/receiving/messageSync";
 import { getOutbox, sendMessage } from "@/features/chats/sending/outbox";
@@ -5,11 +6,11 @@ import { getThread } from "@/features/chats/threads";
 import type { Identity } from "@/services/session/identity";
 import {
   createDeviceDisk,
-  createHeadlessServices,
   openHeadlessSession,
   type DeviceDisk,
 } from "../../dev/headless/headlessServices";
 import { addCleanup } from "./cleanup";
+import { createTestServices } from "./clients";
 import { createNetworkProxy } from "./networkProxy";
 import { waitUntil } from "./waitUntil";
 
@@ -27,7 +28,7 @@ export async function startChatClient(
   { disk = createDeviceDisk(), isOnline = true }: ChatClientOptions = {},
 ) {
   const proxy = await createNetworkProxy();
-  const services = createHeadlessServices(disk, proxy.address);
+  const services = createTestServices(disk, proxy.address);
   let stopping: Promise<void> | undefined;
 
   function setOnline(isNowOnline: boolean): void {
@@ -38,7 +39,7 @@ export async function startChatClient(
   /** Ends the run like an exit of the app: whatever is in flight is abandoned. */
   function stopClient(): Promise<void> {
     proxy.setMode("down");
-    stopping ??= session.close().then(services.dispose);
+    stopping ??= session.close().then(() => disableNetwork(session.firestore));
     return stopping;
   }
 

@@ -1,6 +1,7 @@
 import { deleteApp, initializeApp } from "firebase/app";
 import {
   connectFirestoreEmulator,
+  disableNetwork,
   getFirestore,
   terminate,
   type Firestore,
@@ -16,7 +17,7 @@ import {
   type HeadlessServices,
 } from "../../dev/headless/headlessServices";
 import { PROJECT_ID, type BackendAddress } from "../../dev/ports";
-import { addCleanup } from "./cleanup";
+import { addCleanup, addFileCleanup } from "./cleanup";
 import { createTestId } from "./factories";
 
 /** A Firestore client that the rules see as `user`, or as signed out for null. */
@@ -32,7 +33,9 @@ export function connectAs(user: Pick<Identity, "userId" | "deviceId"> | null): F
 
 export function createTestServices(disk?: DeviceDisk, address?: BackendAddress): HeadlessServices {
   const services = createHeadlessServices(disk, address);
-  addCleanup(services.dispose);
+  // Work that the test left running would throw on a terminated client, and fail the next test.
+  addCleanup(() => disableNetwork(services.firebase.firestore));
+  addFileCleanup(services.dispose);
   return services;
 }
 

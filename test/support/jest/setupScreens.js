@@ -13,11 +13,15 @@ beforeEach(() => {
   AppState.currentState = "active";
 });
 
-// The emulators' listeners update screens at times that no test can wrap in act().
-const logError = console.error;
-console.error = (message, ...details) => {
-  if (!String(message).includes("act(")) logError(message, ...details);
-};
+// These follow from the test renderer: listeners update screens outside act(), there are no native
+// views, and a test may render two apps.
+const EXPECTED_LOG_PATTERN = /act\(|scrollable node handle|linking in multiple places/;
+for (const level of ["warn", "error"]) {
+  const log = console[level];
+  console[level] = (message, ...details) => {
+    if (!EXPECTED_LOG_PATTERN.test(String(message))) log(message, ...details);
+  };
+}
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
