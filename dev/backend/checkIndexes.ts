@@ -21,6 +21,9 @@ const usageSchema = z.object({
     .default([]),
 });
 
+/** Queried only by equality, on fields named after the search words. Single-field indexes serve that. */
+const EQUALITY_ONLY_COLLECTION = "userSearchEntries";
+
 interface Index {
   collectionGroup: string;
   queryScope: string;
@@ -52,7 +55,7 @@ function isAutomatic({
   queryScope,
   fields: [field, ...otherFields],
 }: Index): boolean {
-  if (!field) return true;
+  if (!field || collectionGroup === EQUALITY_ONLY_COLLECTION) return true;
   const isOverridden = indexFile.fieldOverrides.some(
     (override) =>
       override.collectionGroup === collectionGroup && override.fieldPath === field.fieldPath,
