@@ -14,6 +14,7 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: async () => {},
 }));
 jest.mock("expo-crypto", () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("react-native-background-actions", () => ({}));
 jest.mock("react-native-compressor", () => ({}));
 jest.mock("react-native-incall-manager", () => ({}));
