@@ -1,8 +1,8 @@
 import { error as logError } from "firebase-functions/logger";
 import { getDayKey } from "@domain/time";
-import { getUniversity } from "../core/accounts";
 import type { CallerContext } from "../core/callables";
 import { createRefusal } from "../core/refusal";
+import { getTimeZone } from "../core/timeZones";
 import { listVisiblePlans } from "../plans/visiblePlans";
 import type { AssistantModel, ModelMessage } from "./AssistantModel";
 import { createPrompt } from "./prompt";
@@ -36,7 +36,7 @@ export async function answerQuestion(
   { exchangeId, question }: { exchangeId: string; question: string },
   { account, now, response }: CallerContext,
 ): Promise<{ answer: string }> {
-  const { timeZone } = await getUniversity(account.universityId);
+  const timeZone = await getTimeZone(account.universityId, now);
   const dayKey = getDayKey(now, timeZone);
   const [turns, plans] = await reserveQuestionWhile(account.id, dayKey, () =>
     Promise.all([listRecentTurns(account.id), listVisiblePlans(account, now, CONTEXT_PLAN_COUNT)]),

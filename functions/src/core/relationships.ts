@@ -1,3 +1,4 @@
+import { Filter } from "firebase-admin/firestore";
 import type { Account } from "@domain/accounts/account";
 import type { User } from "@domain/accounts/user";
 import { parseDocument } from "@domain/documents";
@@ -16,15 +17,17 @@ export async function isBlockedEitherWay(userId: string, otherUserId: string): P
 
 /** Everyone whom `userId` blocked, and everyone who blocked `userId`. */
 export async function listBlockedEitherWay(userId: string): Promise<Set<string>> {
-  const blocks = firestore.collection("blocks");
-  const [outgoing, incoming] = await Promise.all([
-    blocks.where("blockerId", "==", userId).get(),
-    blocks.where("blockedId", "==", userId).get(),
-  ]);
-  return new Set<string>([
-    ...outgoing.docs.map((block) => block.get("blockedId")),
-    ...incoming.docs.map((block) => block.get("blockerId")),
-  ]);
+  const blocks = await firestore
+    .collection("blocks")
+    .where(
+      Filter.or(Filter.where("blockerId", "==", userId), Filter.where("blockedId", "==", userId)),
+    )
+    .get();
+  return new Set<string>(
+    blocks.docs.map((block) =>
+      block.get(block.get("blockerId") === userId ? "blockedId" : "blockerId"),
+    ),
+  );
 }
 
 export async function areFriends(userId: string, otherUserId: string): Promise<boolean> {

@@ -2,9 +2,9 @@ import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import type { Account } from "@domain/accounts/account";
 import { DAY_MS, getDayKey } from "@domain/time";
 import { MAX_TRANSLATIONS_PER_DAY } from "@domain/translation/callables";
-import { getUniversity } from "../core/accounts";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
+import { getTimeZone } from "../core/timeZones";
 
 /**
  * Runs `translate` unless the account has used its translations for the university's day.
@@ -15,7 +15,7 @@ export async function runWithinDailyLimit<Result>(
   now: number,
   translate: () => Promise<Result>,
 ): Promise<Result> {
-  const { timeZone } = await getUniversity(account.universityId);
+  const timeZone = await getTimeZone(account.universityId, now);
   const counter = firestore.doc(`rateLimits/${account.id}_translation_${getDayKey(now, timeZone)}`);
   const expiresAt = Timestamp.fromMillis(now + 2 * DAY_MS);
 
