@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+const TLS_URL_MESSAGE = "must be an https:// address";
 const LOOPBACK_HOST_NAMES = ["localhost", "127.0.0.1", "[::1]"];
 
 export function isLoopbackUrl(url: URL): boolean {
@@ -9,11 +10,14 @@ export function isLoopbackUrl(url: URL): boolean {
 export const requiredTextSchema = z.string({ error: "is required" });
 
 export const tlsUrlSchema = z
-  .url({ error: "must be an https:// address", abort: true })
+  .url({
+    error: ({ input }) => (input === undefined ? "is required" : TLS_URL_MESSAGE),
+    abort: true,
+  })
   .refine((text) => {
     const url = new URL(text);
     return url.protocol === "https:" || (url.protocol === "http:" && isLoopbackUrl(url));
-  }, "must be an https:// address");
+  }, TLS_URL_MESSAGE);
 
 type Settings = Record<string, string | undefined>;
 

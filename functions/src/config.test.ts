@@ -22,6 +22,10 @@ it("names the missing setting of a half-configured service", () => {
   );
 });
 
+it("names a missing address as missing", () => {
+  expect(() => parseWith({ PUSH_GATEWAY_TOKEN: "token" })).toThrow("PUSH_GATEWAY_URL is required");
+});
+
 it.each(["http://push.example", "push.example", "http://127.0.0.1.push.example"])(
   "refuses %s as an address",
   (url) => {
