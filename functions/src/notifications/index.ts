@@ -47,17 +47,18 @@ export function createNotificationsFunctions(services: FunctionServices) {
     notifyOfMessage: onDocumentCreated(
       "conversations/{conversationId}/messages/{messageId}",
       ({ data }) =>
-        data && notifyOfMessage(services.pushSender, parseDocument(messageSchema, data)),
+        data?.exists && notifyOfMessage(services.pushSender, parseDocument(messageSchema, data)),
     ),
 
     notifyOfCall: onDocumentCreated(
       "calls/{callId}",
       ({ data }) =>
-        data && notifyOfCall(services.pushSender, parseDocument(callSchema, data), Date.now()),
+        data?.exists &&
+        notifyOfCall(services.pushSender, parseDocument(callSchema, data), Date.now()),
     ),
 
     notifyOfComment: onDocumentCreated("posts/{postId}/comments/{commentId}", async ({ data }) => {
-      if (!data) return;
+      if (!data?.exists) return;
       const { id, postId, authorId } = parseDocument(commentSchema, data);
       await notifyPostAuthor(services.pushSender, {
         id: `${postId}_${id}`,
