@@ -15,6 +15,7 @@ jest.mock("expo-secure-store", () => ({
 }));
 jest.mock("expo-crypto", () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-notifications", () => ({ AndroidAudioUsage: {}, AndroidImportance: {} }));
 jest.mock("react-native-background-actions", () => ({}));
 jest.mock("react-native-compressor", () => ({}));
 jest.mock("react-native-incall-manager", () => ({}));
