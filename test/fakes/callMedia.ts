@@ -52,7 +52,7 @@ export function createFakeCallMedia({ refusedPermission }: FakeCallOptions = {})
   }
 
   function assertPermission(name: "microphone" | "camera"): void {
-    if (name === refusedPermission) throw new Failure(`${name}Refused`, `${name} was refused`);
+    if (name === refusedPermission) throw new Failure(`${name}Denied`, `${name} was denied`);
   }
 
   async function openMedia(kind: CallKind): Promise<CallMedia> {

@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     prepare: async () => void (await writeChat(["omar"])),
     async play({ page, capture, press, waitForText, t }) {
       await press(t("calls:start.audio"));
-      await waitForText(t("calls:endReasons.microphoneRefused"));
+      await waitForText(t("calls:endReasons.microphoneDenied"));
       await capture("microphone");
 
       await page.goto(`/chats/${DIRECT_ID}?refuse=camera`);

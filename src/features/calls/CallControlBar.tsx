@@ -10,8 +10,8 @@ import { RoundControl } from "./RoundControl";
 
 function CameraFailureNotice({ reason }: { reason: string | null }) {
   const { t } = useTranslation("calls");
-  if (reason !== "cameraRefused") return <FailureNotice reason={reason} />;
-  return <PermissionNotice icon="videoOff" message={t("cameraRefused")} />;
+  if (reason !== "cameraDenied") return <FailureNotice reason={reason} />;
+  return <PermissionNotice icon="videoOff" message={t("cameraDenied")} />;
 }
 
 export function CallControlBar({ activeCall }: { activeCall: ActiveCall }) {

@@ -45,7 +45,7 @@ export function EndedCallActions({ target, reason }: { target: CallTarget; reaso
           onPress={() => enterCall({ ...target, callId: undefined })}
         />
       )}
-      {reason === "microphoneRefused" && (
+      {reason === "microphoneDenied" && (
         <Button label={t("common:actions.openSettings")} onPress={() => void openSettings()} />
       )}
       <Button label={t("common:actions.close")} variant="muted" onPress={navigation.goBack} />

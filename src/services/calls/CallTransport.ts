@@ -26,7 +26,7 @@ export interface PeerLink {
 export interface CallMedia {
   connectPeer(options: PeerOptions): PeerLink;
   setMuted(isMuted: boolean): void;
-  /** Resolves to the source of the self view. Rejects with the reason `cameraRefused`. */
+  /** Resolves to the source of the self view. Rejects with the reason `cameraDenied`. */
   startCamera(): Promise<string>;
   stopCamera(): void;
   setFrontCamera(isFront: boolean): Promise<void>;
@@ -46,7 +46,7 @@ export interface VideoViewProps {
 export interface CallTransport {
   /**
    * A video call starts on the speaker unless a headset is connected. Rejects with the reason
-   * `microphoneRefused`.
+   * `microphoneDenied`.
    */
   openMedia(kind: CallKind): Promise<CallMedia>;
   /** Rings for an incoming call. Returns the function that stops it. */

@@ -31,7 +31,7 @@ beforeEach(jest.clearAllMocks);
 
 it("names a refused microphone and opens nothing", async () => {
   permissions.request.mockResolvedValueOnce(false);
-  await expect(openWebRtcMedia("audio")).rejects.toMatchObject({ reason: "microphoneRefused" });
+  await expect(openWebRtcMedia("audio")).rejects.toMatchObject({ reason: "microphoneDenied" });
   expect(InCallManager.start).not.toHaveBeenCalled();
 });
 

@@ -22,7 +22,7 @@ function castWebRtcType<Target>(value: unknown): Target {
 
 async function assertPermission(name: "microphone" | "camera"): Promise<void> {
   if (!(await permissions.request({ name }))) {
-    throw new Failure(`${name}Refused`, `the ${name} permission was refused`);
+    throw new Failure(`${name}Denied`, `the ${name} permission was denied`);
   }
 }
 

@@ -23,7 +23,7 @@ async function launchPicker(options: PickOptions): Promise<ImagePickerResult> {
     });
   }
   const { granted } = await requestCameraPermissionsAsync();
-  if (!granted) throw new Failure("cameraDenied", "the camera permission was refused");
+  if (!granted) throw new Failure("cameraDenied", "the camera permission was denied");
   return launchCameraAsync({
     mediaTypes: options.source === "videoCamera" ? "videos" : "images",
     videoMaxDuration: MAX_VIDEO_DURATION_SEC,
