@@ -2,18 +2,22 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import type { Browser, Page } from "playwright-core";
+import { claimDailyOpenContract } from "@domain/tokens/callables";
 import { i18n } from "@/locales/i18n";
 import { firestore } from "../../functions/src/core/firebase";
 import { launchBrowser, openPhonePage, PHONE_VIEWPORT } from "../preview/browser";
+import { enlargeText, restoreTextSize } from "./fontScale";
+import { trackPendingImages } from "./pendingImages";
 import type { Scene, SceneContext } from "./scene";
+import { findUnnamedControls } from "./unnamedControls";
 
 const SCENE_DIRECTORY = join(__dirname, "scenes");
-/** Lets images decode and sheets finish opening. */
-const SETTLE_DELAY_MS = 700;
+/** Lets sheets finish opening, lists measure their rows and images fade in. */
+const SETTLE_DELAY_MS = 350;
 
 const VARIANTS = {
-  standard: { language: "en", viewport: PHONE_VIEWPORT, colorSchemes: ["light", "dark"] },
-  narrow: { language: "fr", viewport: { width: 320, height: 640 }, colorSchemes: ["light"] },
+  standard: { language: "en", viewport: PHONE_VIEWPORT },
+  narrow: { language: "fr", viewport: { width: 320, height: 640 } },
 } as const;
 type VariantName = keyof typeof VARIANTS;
 
@@ -25,16 +29,32 @@ async function loadScenes(): Promise<Scene[]> {
 }
 
 function createSceneContext(page: Page, scene: Scene, variantName: VariantName): SceneContext {
+  const waitForImages = trackPendingImages(page);
+
+  async function saveScreenshot(fileName: string): Promise<void> {
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${fileName}.png` });
+  }
+
   return {
     page,
     t: i18n.t,
     async capture(stateName) {
+      const baseName = `${scene.name}-${stateName}`;
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      for (const colorScheme of VARIANTS[variantName].colorSchemes) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(SETTLE_DELAY_MS / 2);
-        const suffix = variantName === "narrow" ? "narrow" : colorScheme;
-        await page.screenshot({ path: `screenshots/${scene.name}-${stateName}-${suffix}.png` });
+      await waitForImages();
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      if (variantName === "narrow") return saveScreenshot(`${baseName}-narrow`);
+
+      await saveScreenshot(`${baseName}-light`);
+      await page.emulateMedia({ colorScheme: "dark" });
+      await saveScreenshot(`${baseName}-dark`);
+      await page.emulateMedia({ colorScheme: "light" });
+      await enlargeText(page);
+      await saveScreenshot(`${baseName}-large`);
+      await restoreTextSize(page);
+      for (const control of await findUnnamedControls(page)) {
+        console.warn(`unnamed control in ${baseName}: ${control}`);
       }
     },
     async press(name) {
@@ -57,13 +77,16 @@ async function playScene(
   page.on("pageerror", (error) => console.error(`${scene.name}: ${error.stack}`));
   try {
     await i18n.changeLanguage(language);
+    // The daily award would change the seeded balances and put its celebration in the picture.
+    await page.route(`**/${claimDailyOpenContract.name}`, (route) => route.abort());
     await scene.prepare?.(page);
     if (scene.login) {
       await firestore.doc(`users/${scene.login}`).update({ language });
       await page.addInitScript(`window.name = "login:${scene.login}"`);
     }
+    const context = createSceneContext(page, scene, variantName);
     await page.goto(scene.path ?? "/");
-    await scene.play(createSceneContext(page, scene, variantName));
+    await scene.play(context);
     console.log(`captured ${scene.name} (${variantName})`);
     return true;
   } catch (error) {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, { FadeOutUp, ZoomIn } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Animated, { FadeOut, ZoomIn } from "react-native-reanimated";
 import { Icon } from "@/components/ui/Icon";
+import { useTabBarInset } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
@@ -10,18 +10,18 @@ import { createThemedStyles } from "@/styles/theme";
 import { useDailyOpen } from "./useDailyOpen";
 import { useEarnedTokens } from "./useEarnedTokens";
 
-/** Claims the daily award, and celebrates every award above the screen without taking touches. */
+/** Claims the daily award, and celebrates every award above the tab capsule without taking touches. */
 export function TokensOverlay() {
   const { t } = useTranslation("tokens");
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const bottom = useTabBarInset();
   const earnedCount = useEarnedTokens();
   useDailyOpen();
 
   return (
-    <View aria-live="polite" style={[styles.overlay, { top: top + spacing.sm }]}>
+    <View aria-live="polite" style={[styles.overlay, { bottom }]}>
       {earnedCount > 0 && (
-        <Animated.View entering={ZoomIn.springify()} exiting={FadeOutUp} style={styles.pill}>
+        <Animated.View entering={ZoomIn.springify()} exiting={FadeOut} style={styles.pill}>
           <Icon name="tokens" size="large" tone="ink" />
           <Text variant="subtitle" tone="ink">
             {t("earned", { count: earnedCount })}
