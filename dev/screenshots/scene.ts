@@ -5,7 +5,7 @@ export interface SceneContext {
   page: Page;
   /** Translates into the language of this run, for finding controls by their label. */
   t: typeof i18n.t;
-  /** Saves the page as it is now, in both themes. */
+  /** Saves the page as it is now: in both themes and with 200% text, or once if it is narrow. */
   capture(stateName: string): Promise<void>;
   /** Presses the last visible button, tab or link with this accessible name. */
   press(name: string | RegExp): Promise<void>;
