@@ -10,4 +10,6 @@ export const browserConnectivity: Connectivity = {
     notifyListener();
     return () => abortController.abort();
   },
+  // A browser keeps a hidden tab's connections open.
+  onResume: () => () => {},
 };

@@ -10,6 +10,11 @@ import type { EncryptedStorage, SecureStore } from "./storage/encryptedStorage";
 export interface Connectivity {
   /** Calls `listener` with the current state and with each change. Returns the unsubscribe function. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
+  /**
+   * Calls `listener` when the app returns after the system may have cut its connections without
+   * a change of the link state. Returns the unsubscribe function.
+   */
+  onResume(listener: () => void): () => void;
 }
 
 /** What a session needs. None of it depends on React Native, so a session also runs in Node. */
@@ -25,8 +30,7 @@ export interface SessionServices {
 /** Everything that an entry point hands to `App`. */
 export interface AppServices extends SessionServices {
   push: Push;
-  /** Null when this build cannot carry call media. */
-  callTransport: CallTransport | null;
+  callTransport: CallTransport;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered below the Welcome form. */
   WelcomeFooter?: ComponentType;

@@ -36,6 +36,8 @@ export interface SendContext<Payload> {
 export interface WriteHandler<Payload> {
   kind: string;
   payloadSchema: z.ZodType<Payload>;
+  /** For work that the user never sees: a failed item is dropped, and `countItems` skips the kind. */
+  isBestEffort?: boolean;
   /** Must be idempotent: the app can restart after the write lands and before the item is removed. */
   send(item: QueueItem<Payload>, context: SendContext<Payload>): Promise<void>;
 }
@@ -53,6 +55,9 @@ export interface WriteChannel<Payload> {
 export interface WriteQueue {
   /** Starts sending the persisted and future items of `handler.kind`. Call it once a session. */
   openChannel<Payload>(handler: WriteHandler<Payload>): WriteChannel<Payload>;
+  /** Sends the items that wait for a retry at once. An attempt in flight is not counted if it fails. */
+  handleReconnect(): void;
+  /** How many of the user's own writes have not been sent. */
   countItems(): number;
   close(): void;
 }

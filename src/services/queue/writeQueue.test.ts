@@ -17,6 +17,7 @@ async function openTestChannel(send, { storage = createMemoryStorage(), isOnline
   addCleanup(queue.close);
   const channel = queue.openChannel({ kind: "note", payloadSchema: z.string(), send });
   return {
+    queue,
     channel,
     network,
     storage,
@@ -95,6 +96,31 @@ it("counts no attempt for a DeferredFailure", async () => {
   await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
 
   expect(getItems()).toMatchObject([{ status: "pending", attemptCount: 0, reason: "noDevice" }]);
+});
+
+it("sends a deferred item on reconnect, without waiting for its retry delay", async () => {
+  const send = jest.fn().mockRejectedValueOnce(new DeferredFailure("offline", ""));
+  const { enqueue, network } = await openTestChannel(send);
+  await enqueue("a");
+  await jest.advanceTimersByTimeAsync(0);
+
+  network.setState({ isOnline: false });
+  network.setState({ isOnline: true });
+
+  expect(listSentIds(send)).toEqual(["a", "a"]);
+});
+
+it("counts no attempt that fails because the connection was replaced", async () => {
+  let rejectAttempt;
+  const send = jest.fn(() => new Promise((_, reject) => (rejectAttempt = reject)));
+  const { queue, enqueue, getItems } = await openTestChannel(send);
+  await enqueue("a");
+
+  queue.handleReconnect();
+  rejectAttempt(new Error("unavailable"));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getItems()).toMatchObject([{ status: "pending", attemptCount: 0 }]);
 });
 
 it("counts no attempt during ten minutes offline", async () => {

@@ -29,6 +29,7 @@ export async function openWriteQueue(
 ): Promise<WriteQueue> {
   const store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
   const senders = new Map<string, (item: QueueItem) => Promise<void>>();
+  const bestEffortKinds = new Set<string>();
   const sendingOrderKeys = new Set<string>();
   const unsavedIds = new Set<string>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -70,7 +71,8 @@ export async function openWriteQueue(
     }
     const attemptCount = item.attemptCount + 1;
     if (error instanceof PermanentFailure || attemptCount >= MAX_ATTEMPT_COUNT) {
-      updateItem(item.id, { status: "failed", attemptCount, reason, progress: null });
+      if (bestEffortKinds.has(item.kind)) dropItem(item.id);
+      else updateItem(item.id, { status: "failed", attemptCount, reason, progress: null });
       return;
     }
     updateItem(item.id, { attemptCount, reason: null, progress: null });
@@ -105,6 +107,12 @@ export async function openWriteQueue(
     }
   }
 
+  function handleReconnect(): void {
+    disconnectCount += 1;
+    for (const id of retryTimers.keys()) cancelRetryTimer(id);
+    flushItems();
+  }
+
   async function enqueueItem(item: QueueItem): Promise<void> {
     if (getItems().length >= MAX_ITEM_COUNT) {
       throw new Failure("rateLimited", `the write queue holds at most ${MAX_ITEM_COUNT} items`);
@@ -123,7 +131,8 @@ export async function openWriteQueue(
   }
 
   function openChannel<Payload>(handler: WriteHandler<Payload>): WriteChannel<Payload> {
-    const { kind, payloadSchema } = handler;
+    const { kind, payloadSchema, isBestEffort } = handler;
+    if (isBestEffort) bestEffortKinds.add(kind);
     const hasKind = (item: QueueItem): item is QueueItem<Payload> => item.kind === kind;
     for (const item of getItems().filter(hasKind)) {
       updateItem(item.id, { payload: payloadSchema.parse(item.payload) });
@@ -170,13 +179,14 @@ export async function openWriteQueue(
   store.setState({ items: (await cache.read(CACHE_KEY, z.array(queueItemSchema))) ?? [] });
 
   const unsubscribeFromNetwork = network.subscribe(({ isOnline }) => {
-    if (!isOnline) disconnectCount += 1;
-    flushItems();
+    if (isOnline) handleReconnect();
+    else disconnectCount += 1;
   });
 
   return {
     openChannel,
-    countItems: () => getItems().length,
+    handleReconnect,
+    countItems: () => getItems().filter(({ kind }) => !bestEffortKinds.has(kind)).length,
     close() {
       isClosed = true;
       unsubscribeFromNetwork();

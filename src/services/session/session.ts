@@ -42,7 +42,19 @@ export async function openSession(services: SessionServices, identity: Identity)
   if (network.getState().isOnline) void enableNetwork(firestore);
   const cache = await openCache(services.storage);
   const writeQueue = await openWriteQueue(cache, network);
-  const closeCleanups: Cleanup[] = [unsubscribeFromConnectivity, writeQueue.close];
+  const unsubscribeFromResume = services.connectivity.onResume(() => {
+    if (!network.getState().isOnline) return;
+    // Firestore has no call that only skips its back-off. It runs these two in order, which also
+    // replaces a stream that died unnoticed. `enableNetwork` alone would open a second stream.
+    void disableNetwork(firestore);
+    void enableNetwork(firestore);
+    writeQueue.handleReconnect();
+  });
+  const closeCleanups: Cleanup[] = [
+    unsubscribeFromConnectivity,
+    unsubscribeFromResume,
+    writeQueue.close,
+  ];
   const signOutCleanups: Cleanup[] = [];
   let isClosed = false;
 
