@@ -14,3 +14,7 @@ export async function setQuestionCount(
     questionCount,
   });
 }
+
+export async function getQuestionCount(user: Identity): Promise<number> {
+  return (await getQuotaReference(user.userId).get()).get("questionCount");
+}

@@ -1,21 +1,17 @@
 import { error as logError } from "firebase-functions/logger";
 import { getDayKey } from "@domain/time";
-import type { CallerContext } from "../core/callables";
+import type { RequestContext } from "../core/callables";
 import { createRefusal } from "../core/refusal";
-import { getTimeZone } from "../core/timeZones";
-import { listVisiblePlans } from "../plans/visiblePlans";
+import type { Admission } from "./admission";
 import type { AssistantModel, ModelMessage } from "./AssistantModel";
-import { createPrompt } from "./prompt";
-import { refundQuestion, reserveQuestionWhile } from "./quota";
-import { listRecentTurns, saveExchange } from "./turns";
-
-const CONTEXT_PLAN_COUNT = 15;
+import { countHeldQuestion, refundQuestion } from "./quota";
+import { saveExchange } from "./turns";
 
 /** Forwards the model's chunks to the caller, and resolves to what arrived even if the stream broke. */
 async function relayAnswer(
   model: AssistantModel,
   prompt: ModelMessage[],
-  response: CallerContext["response"],
+  response: RequestContext["response"],
 ) {
   const signal = response?.signal ?? new AbortController().signal;
   let answer = "";
@@ -34,19 +30,16 @@ async function relayAnswer(
 export async function answerQuestion(
   model: AssistantModel,
   { exchangeId, question }: { exchangeId: string; question: string },
-  { account, now, response }: CallerContext,
+  { userId, timeZone, promptPrefix, isHeld }: Admission,
+  { now, response }: RequestContext,
 ): Promise<{ answer: string }> {
-  const timeZone = await getTimeZone(account.universityId, now);
   const dayKey = getDayKey(now, timeZone);
-  const [turns, plans] = await reserveQuestionWhile(account.id, dayKey, () =>
-    Promise.all([listRecentTurns(account.id), listVisiblePlans(account, now, CONTEXT_PLAN_COUNT)]),
-  );
-  const history = turns.filter((turn) => turn.exchangeId !== exchangeId);
-  const prompt = createPrompt({ question, history, plans, timeZone, now });
-
-  const { answer, isComplete } = await relayAnswer(model, prompt, response);
-  if (answer === "") await refundQuestion(account.id, dayKey);
-  else await saveExchange(account.id, { exchangeId, question, answer, isComplete, askedAt: now });
+  const [{ answer, isComplete }] = await Promise.all([
+    relayAnswer(model, [...promptPrefix, { role: "user", content: question }], response),
+    isHeld && countHeldQuestion(userId, dayKey),
+  ]);
+  if (answer === "") await refundQuestion(userId, dayKey);
+  else await saveExchange(userId, { exchangeId, question, answer, isComplete, askedAt: now });
 
   if (!isComplete)
     throw createRefusal("unavailable", `the model stopped after ${answer.length} characters`);

@@ -1,21 +1,39 @@
 import { askAssistantContract, clearAssistantHistoryContract } from "@domain/assistant/assistant";
-import { createAccountCallable } from "../core/callables";
+import {
+  authorizeCaller,
+  createAccountCallable,
+  createPublicCallable,
+  getTokenDevice,
+  type RequestContext,
+} from "../core/callables";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
 import type { FunctionServices } from "../FunctionServices";
+import { admitQuestion, prepareAdmission, takePreparedAdmission } from "./admission";
 import { answerQuestion } from "./answerQuestion";
 import { getTurnCollection } from "./turns";
 
-export function createAssistantFunctions(services: FunctionServices) {
+function authorizeAsker(context: RequestContext) {
+  return authorizeCaller(askAssistantContract.name, context, { allowsSuspended: true });
+}
+
+export function createAssistantFunctions(services: Pick<FunctionServices, "assistantModel">) {
   return {
-    askAssistant: createAccountCallable(
+    askAssistant: createPublicCallable(
       askAssistantContract,
-      async (input, context) => {
+      async ({ exchangeId, question }, context) => {
+        const { deviceId } = getTokenDevice(context.request);
         const model = services.assistantModel;
         if (!model) throw createRefusal("unavailable", "no assistant model is configured");
-        return answerQuestion(model, input, context);
+        if (question === undefined) {
+          await prepareAdmission(exchangeId, await authorizeAsker(context));
+          return null;
+        }
+        const admission =
+          takePreparedAdmission(exchangeId, deviceId, context.now) ??
+          (await admitQuestion(exchangeId, await authorizeAsker(context)));
+        return answerQuestion(model, { exchangeId, question }, admission, context);
       },
-      { allowsSuspended: true },
     ),
     clearAssistantHistory: createAccountCallable(
       clearAssistantHistoryContract,

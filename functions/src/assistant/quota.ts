@@ -2,53 +2,70 @@ import {
   assistantQuotaSchema,
   countRemainingQuestions,
   DAILY_QUESTION_LIMIT,
+  QUESTION_HOLD_MS,
+  type AssistantQuota,
 } from "@domain/assistant/assistant";
 import { parseOptionalDocument } from "@domain/documents";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
 
+/** A hold that is never used must not keep a user from the day's last questions. */
+const MIN_REMAINING_COUNT_TO_HOLD = 10;
+
 export function getQuotaReference(userId: string) {
   return firestore.doc(`assistantQuotas/${userId}`);
 }
 
-/** Counts one question on the day `dayKey`, or refuses with `quotaExhausted`. */
-async function reserveQuestion(userId: string, dayKey: string): Promise<void> {
+/** Writes the changes that `getChanges` returns, in a transaction. Resolves to whether it had any. */
+function updateQuota(
+  userId: string,
+  getChanges: (quota: AssistantQuota | null) => Partial<AssistantQuota> | null,
+): Promise<boolean> {
   const reference = getQuotaReference(userId);
-  await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const quota = parseOptionalDocument(assistantQuotaSchema, await transaction.get(reference));
-    const remainingCount = countRemainingQuestions(quota, dayKey);
-    if (remainingCount <= 0) {
+    const changes = getChanges(quota);
+    if (changes) transaction.set(reference, changes, { merge: true });
+    return changes !== null;
+  });
+}
+
+function addQuestions(quota: AssistantQuota | null, dayKey: string, addedCount: number) {
+  const askedCount = DAILY_QUESTION_LIMIT - countRemainingQuestions(quota, dayKey);
+  return { dayKey, questionCount: askedCount + addedCount };
+}
+
+function isHeld(quota: AssistantQuota | null, now: number): boolean {
+  return quota !== null && now < quota.heldUntil;
+}
+
+/** Counts one question on the day `dayKey`, or refuses with `quotaExhausted`. */
+export async function countQuestion(userId: string, dayKey: string, now: number): Promise<void> {
+  await updateQuota(userId, (quota) => {
+    const heldCount = isHeld(quota, now) ? 1 : 0;
+    if (countRemainingQuestions(quota, dayKey) <= heldCount) {
       throw createRefusal("quotaExhausted", `the daily limit is ${DAILY_QUESTION_LIMIT} questions`);
     }
-    transaction.set(reference, {
-      dayKey,
-      questionCount: DAILY_QUESTION_LIMIT - remainingCount + 1,
-    });
+    return addQuestions(quota, dayKey, 1);
   });
 }
 
-/** Returns a question that got no answer, unless the day has changed since it was reserved. */
+/** Keeps one question from `countQuestion` for `QUESTION_HOLD_MS`. Resolves to whether it could. */
+export function holdQuestion(userId: string, dayKey: string, now: number): Promise<boolean> {
+  return updateQuota(userId, (quota) =>
+    isHeld(quota, now) || countRemainingQuestions(quota, dayKey) < MIN_REMAINING_COUNT_TO_HOLD
+      ? null
+      : { ...addQuestions(quota, dayKey, 0), heldUntil: now + QUESTION_HOLD_MS },
+  );
+}
+
+export async function countHeldQuestion(userId: string, dayKey: string): Promise<void> {
+  await updateQuota(userId, (quota) => ({ ...addQuestions(quota, dayKey, 1), heldUntil: 0 }));
+}
+
+/** Returns a question that got no answer, unless the day has changed since it was counted. */
 export async function refundQuestion(userId: string, dayKey: string): Promise<void> {
-  const reference = getQuotaReference(userId);
-  await firestore.runTransaction(async (transaction) => {
-    const quota = parseOptionalDocument(assistantQuotaSchema, await transaction.get(reference));
-    if (quota?.dayKey === dayKey)
-      transaction.update(reference, { questionCount: quota.questionCount - 1 });
-  });
-}
-
-/** Reserves a question and runs `prepare` at the same time. If `prepare` fails, nothing is counted. */
-export async function reserveQuestionWhile<Result>(
-  userId: string,
-  dayKey: string,
-  prepare: () => Promise<Result>,
-): Promise<Result> {
-  const [reservation, preparation] = await Promise.allSettled([
-    reserveQuestion(userId, dayKey),
-    prepare(),
-  ]);
-  if (reservation.status === "rejected") throw reservation.reason;
-  if (preparation.status === "fulfilled") return preparation.value;
-  await refundQuestion(userId, dayKey);
-  throw preparation.reason;
+  await updateQuota(userId, (quota) =>
+    quota?.dayKey === dayKey ? addQuestions(quota, dayKey, -1) : null,
+  );
 }

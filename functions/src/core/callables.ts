@@ -56,26 +56,35 @@ export function getTokenDevice({ auth }: CallableRequest<unknown>) {
 }
 
 /**
- * A callable for signed-in devices. A revoked device's ID token stays valid for up to an hour, so
- * every call checks the token's `deviceId` claim against the account.
+ * The guard of signed-in callables. A revoked device's ID token stays valid for up to an hour, so
+ * it checks the token's `deviceId` claim against the account.
  */
+export async function authorizeCaller(
+  callableName: string,
+  context: RequestContext,
+  { rateLimit = DEFAULT_RATE_LIMIT, allowsSuspended = false }: AccountCallableOptions = {},
+): Promise<CallerContext> {
+  const { userId, deviceId } = getTokenDevice(context.request);
+  const [account] = await Promise.all([
+    findAccount(userId),
+    enforceRateLimit(callableName, userId, rateLimit, context.now),
+  ]);
+  if (!account?.activeDeviceIds.includes(deviceId)) {
+    throw createRefusal("signedOut", `deviceId ${deviceId} is not active`);
+  }
+  if (!allowsSuspended && isSuspended(account, context.now)) {
+    throw createRefusal("suspended", `${callableName} is not allowed for a suspended account`);
+  }
+  return { ...context, account, deviceId };
+}
+
+/** A callable for signed-in devices. */
 export function createAccountCallable<Contract extends CallableContract>(
   contract: Contract,
   handleRequest: Handler<Contract, CallerContext>,
-  { rateLimit = DEFAULT_RATE_LIMIT, allowsSuspended = false }: AccountCallableOptions = {},
+  options?: AccountCallableOptions,
 ) {
-  return createPublicCallable(contract, async (input, context) => {
-    const { userId, deviceId } = getTokenDevice(context.request);
-    const [account] = await Promise.all([
-      findAccount(userId),
-      enforceRateLimit(contract.name, userId, rateLimit, context.now),
-    ]);
-    if (!account?.activeDeviceIds.includes(deviceId)) {
-      throw createRefusal("signedOut", `deviceId ${deviceId} is not active`);
-    }
-    if (!allowsSuspended && isSuspended(account, context.now)) {
-      throw createRefusal("suspended", `${contract.name} is not allowed for a suspended account`);
-    }
-    return handleRequest(input, { ...context, account, deviceId });
-  });
+  return createPublicCallable(contract, async (input, context) =>
+    handleRequest(input, await authorizeCaller(contract.name, context, options)),
+  );
 }

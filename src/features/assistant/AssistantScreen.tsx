@@ -1,5 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Header } from "@/components/ui/Header";
@@ -21,12 +22,19 @@ const FOLLOW_ANSWER = { autoscrollToBottomThreshold: 0.5, startRenderingFromBott
 export function AssistantScreen() {
   const { t } = useTranslation(["assistant", "common"]);
   const assistant = useAssistant();
-  const { exchanges, isStreaming } = assistant;
+  const { exchanges, isStreaming, prepareQuestion } = assistant;
   const remainingCount = useRemainingQuestionCount();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Exchange>>(null);
   const bottomInset = useTabBarInset() - spacing.sm;
   const isDisabled = !isOnline || remainingCount === 0;
+  const canAskSuggestion = !isDisabled && !assistant.isLoading && exchanges.length === 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (canAskSuggestion) void prepareQuestion();
+    }, [canAskSuggestion, prepareQuestion]),
+  );
 
   function askQuestion(question: string, exchangeId?: string) {
     void assistant.askQuestion(question, exchangeId);
@@ -88,6 +96,7 @@ export function AssistantScreen() {
         }
         isDisabled={isDisabled}
         isStreaming={isStreaming}
+        onType={() => void prepareQuestion()}
         onAsk={askQuestion}
         onStop={assistant.stopAnswer}
       />

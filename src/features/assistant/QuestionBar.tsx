@@ -9,14 +9,27 @@ interface QuestionBarProps {
   leading: ReactNode;
   isDisabled: boolean;
   isStreaming: boolean;
+  onType(): void;
   onAsk(question: string): void;
   onStop(): void;
 }
 
-export function QuestionBar({ leading, isDisabled, isStreaming, onAsk, onStop }: QuestionBarProps) {
+export function QuestionBar({
+  leading,
+  isDisabled,
+  isStreaming,
+  onType,
+  onAsk,
+  onStop,
+}: QuestionBarProps) {
   const { t } = useTranslation(["assistant", "common"]);
   const [draft, setDraft] = useState("");
   const isTooLong = draft.trim() !== "" && !questionSchema.safeParse(draft).success;
+
+  function changeDraft(text: string) {
+    setDraft(text);
+    onType();
+  }
 
   function sendDraft() {
     playImpactHaptic();
@@ -28,7 +41,7 @@ export function QuestionBar({ leading, isDisabled, isStreaming, onAsk, onStop }:
     <InputBar
       label={t("questionLabel")}
       value={draft}
-      onChangeText={setDraft}
+      onChangeText={changeDraft}
       onSend={sendDraft}
       isDisabled={isDisabled}
       leading={leading}
