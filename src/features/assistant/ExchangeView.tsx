@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
-import { toPlainText } from "./answerBlocks";
+import { closeBoldSpan, toPlainText } from "./answerBlocks";
 import { AnswerText } from "./AnswerText";
 import type { Exchange } from "./exchanges";
 
@@ -20,7 +20,8 @@ interface ExchangeViewProps {
 export function ExchangeView({ exchange, onRetry }: ExchangeViewProps) {
   const { t } = useTranslation(["assistant", "common"]);
   const showToast = useToast();
-  const { question, answer, status, failureReason } = exchange;
+  const { question, status, failureReason } = exchange;
+  const answer = status === "complete" ? exchange.answer : closeBoldSpan(exchange.answer);
   const wasStopped = status === "incomplete" && failureReason === null;
   const failureTexts = {
     unavailable: t("unavailable"),

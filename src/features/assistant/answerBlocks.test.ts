@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { parseAnswer, splitBoldSpans, toPlainText } from "./answerBlocks";
+import { closeBoldSpan, parseAnswer, splitBoldSpans, toPlainText } from "./answerBlocks";
 
 it.each([
   ["## Tonight", { type: "heading", text: "Tonight" }],
@@ -14,6 +14,16 @@ it.each([
 
 it("keeps an unpaired ** as text", () => {
   expect(splitBoldSpans("2**8 is 256")).toEqual([{ text: "2**8 is 256", isBold: false }]);
+});
+
+it.each([
+  ["- **Night ", "- **Night**"],
+  ["- **Night walk*", "- **Night walk**"],
+  ["- **", "- "],
+  ["**Quiz** at", "**Quiz** at"],
+  ["2**8", "2**8"],
+])("shows the unfinished answer %j as %j", (partialAnswer, expectedAnswer) => {
+  expect(closeBoldSpan(partialAnswer)).toBe(expectedAnswer);
 });
 
 it("loses no character when it splits bold spans", () => {

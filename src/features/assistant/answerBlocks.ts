@@ -37,6 +37,13 @@ export function splitBoldSpans(text: string): { text: string; isBold: boolean }[
     .map((span, index) => ({ text: span, isBold: index % 2 === 1 }));
 }
 
+/** Closes the `**bold` that an unfinished answer ends in, so that its markup never shows. */
+export function closeBoldSpan(partialAnswer: string): string {
+  return partialAnswer.replace(/(^|\s)\*\*([^*\n]*)\*?$/, (_, space: string, text: string) =>
+    text.trim() === "" ? space : `${space}**${text.trim()}**`,
+  );
+}
+
 /** The answer without its markup, for the clipboard. */
 export function toPlainText(answer: string): string {
   return parseAnswer(answer)
