@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createURL, getLinkingURL } from "expo-linking";
 import { useMemo, type ComponentType } from "react";
+import { ModalHost } from "@/components/ui/ModalHost";
 import { createNavigationTheme } from "@/styles/libraryThemes";
 import { useTheme } from "@/styles/theme";
 import { features } from "./features";
@@ -49,15 +49,16 @@ export function MainNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
-      <BottomSheetModalProvider>
+      <ModalHost
+        overlays={features.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {screens.map(([name, { component, options }]) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
-      {features.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+      </ModalHost>
     </NavigationContainer>
   );
 }

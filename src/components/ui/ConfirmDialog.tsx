@@ -2,9 +2,11 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView } from "react-native";
 import { Modal, Portal } from "react-native-paper";
+import { useScreenBlur } from "@/hooks/useScreenBlur";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
 import { Button } from "./Button";
+import { ModalLayer, useModalLayer } from "./ModalHost";
 import { Text } from "./Text";
 
 interface ConfirmDialogProps {
@@ -18,25 +20,30 @@ interface ConfirmDialogProps {
 }
 
 /** Confirms a destructive action. Every other choice belongs in a sheet. */
-export function ConfirmDialog({
-  isOpen,
+export function ConfirmDialog({ isOpen, ...props }: ConfirmDialogProps) {
+  return isOpen ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({
   title,
   message,
   confirmLabel,
   onConfirm,
   onClose,
-}: ConfirmDialogProps) {
+}: Omit<ConfirmDialogProps, "isOpen">) {
   const { t } = useTranslation();
   const styles = useStyles();
   // A portal renders at the root, outside the theme of a screen that is always dark.
   const theme = useTheme();
+  useModalLayer("dialog");
+
+  // The dialog would otherwise cover the screen that a call or a notification opens.
+  useScreenBlur(onClose);
 
   // The keyboard would cover the buttons.
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
-
-  if (!isOpen) return null;
+    Keyboard.dismiss();
+  }, []);
 
   function handleConfirm() {
     onClose();
@@ -45,25 +52,27 @@ export function ConfirmDialog({
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("actions.close")}
-        contentContainerStyle={styles.dialog}
-      >
-        <ThemeContext value={theme}>
-          <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text tone="onSurfaceVariant" style={styles.message}>
-              {message}
-            </Text>
-            <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
-            <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
-          </ScrollView>
-        </ThemeContext>
-      </Modal>
+      <ModalLayer layer="dialog">
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t("actions.close")}
+          contentContainerStyle={styles.dialog}
+        >
+          <ThemeContext value={theme}>
+            <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              <Text tone="onSurfaceVariant" style={styles.message}>
+                {message}
+              </Text>
+              <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
+              <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
+            </ScrollView>
+          </ThemeContext>
+        </Modal>
+      </ModalLayer>
     </Portal>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { describeFailure } from "@/locales/describeFailure";
 import { radii, sizes, spacing } from "@/styles/metrics";
@@ -54,11 +55,13 @@ interface FailureNoticeProps {
 
 export function FailureNotice({ reason, featureTexts, onRetry, hasGutter }: FailureNoticeProps) {
   const { t } = useTranslation();
-  if (reason === null) return null;
+  const message = reason === null ? undefined : describeFailure(reason, featureTexts);
+  useAnnouncement(message);
+  if (message === undefined) return null;
   return (
     <Notice
       variant="error"
-      message={describeFailure(reason, featureTexts)}
+      message={message}
       action={onRetry && { label: t("actions.retry"), onPress: onRetry }}
       hasGutter={hasGutter}
     />

@@ -3,14 +3,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { NavigationContext } from "@react-navigation/native";
-import { use, useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard } from "react-native";
+import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScreenBlur } from "@/hooks/useScreenBlur";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles, ThemeContext, useTheme } from "@/styles/theme";
+import { ModalLayer, useModalLayer } from "./ModalHost";
 import { useBottomInset } from "./Screen";
 import { Text } from "./Text";
 
@@ -34,17 +36,19 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
-  const navigation = use(NavigationContext);
+  useModalLayer("sheet");
 
   // The sheet would otherwise cover the screen that a call or a notification opens.
-  useEffect(() => navigation?.addListener("blur", () => modalRef.current?.dismiss()), [navigation]);
+  useScreenBlur(onClose);
+
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     // The keyboard would cover the sheet.
     Keyboard.dismiss();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      modalRef.current?.dismiss();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
@@ -57,11 +61,16 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
       topInset={top}
       stackBehavior="push"
       onDismiss={onClose}
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView aria-modal contentContainerStyle={{ paddingBottom }}>
+      <BottomSheetScrollView
+        onAccessibilityEscape={onClose}
+        contentContainerStyle={{ paddingBottom }}
+      >
         <ThemeContext value={theme}>
           {title && (
             <Text role="heading" variant="heading" style={styles.title}>
@@ -73,6 +82,19 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+function SheetLayer({ children }: { children?: ReactNode }) {
+  return <ModalLayer layer="sheet">{children}</ModalLayer>;
+}
+
+// The library's background and handle are adjustable controls with fixed English labels.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -90,6 +112,13 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   background: { borderRadius: radii.media, backgroundColor: colors.surface },
-  handle: { width: 40, backgroundColor: colors.onSurfaceCaption },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: "center",
+    marginVertical: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.onSurfaceCaption,
+  },
   title: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

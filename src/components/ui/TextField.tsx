@@ -1,5 +1,6 @@
 import { useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radii, sizes, spacing } from "@/styles/metrics";
 import { createThemedStyles, useTheme } from "@/styles/theme";
 import { typography } from "@/styles/typography";
@@ -60,6 +61,7 @@ export function TextField({ label, error, hint, onFocus, onBlur, ...props }: Tex
 }
 
 export function FieldMessage({ error, hint }: Pick<TextFieldProps, "error" | "hint">) {
+  useAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" tone="error">

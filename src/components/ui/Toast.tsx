@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { createRequiredContext } from "@/hooks/createRequiredContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radii } from "@/styles/metrics";
 import { useTabBarInset } from "./Screen";
 import { Text } from "./Text";
@@ -29,11 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 function Toast({ message, onDismiss }: { message: string; onDismiss(): void }) {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = keyboardHeight + useTabBarInset();
-
-  // Snackbar is a live region, which only Android announces.
-  useEffect(() => {
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Snackbar

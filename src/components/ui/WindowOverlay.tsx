@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { ModalLayer, useModalLayer } from "./ModalHost";
 
 interface WindowOverlayProps {
   children: ReactNode;
@@ -10,7 +11,8 @@ interface WindowOverlayProps {
 
 /** A layer above every screen. Touches outside its children pass through. */
 export function WindowOverlay({ children, isModal = false }: WindowOverlayProps) {
-  const layer = <View style={styles.layer}>{children}</View>;
+  useModalLayer("overlay", isModal);
+  const layer = <ModalLayer layer="overlay">{children}</ModalLayer>;
   // iOS presents modal screens above the app's root view.
   if (Platform.OS !== "ios") return layer;
   return (
@@ -19,7 +21,3 @@ export function WindowOverlay({ children, isModal = false }: WindowOverlayProps)
     </FullWindowOverlay>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
-});

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
+import { ModalHost } from "@/components/ui/ModalHost";
 import { Screen } from "@/components/ui/Screen";
 import { useSession } from "@/hooks/contexts";
 import { Onboarding } from "./onboarding/Onboarding";
@@ -14,8 +14,8 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
   if (step === undefined) return <Screen>{null}</Screen>;
   if (step === "finished") return children;
   return (
-    <BottomSheetModalProvider>
+    <ModalHost>
       <Onboarding step={step} onAdvance={advanceTo} />
-    </BottomSheetModalProvider>
+    </ModalHost>
   );
 }
