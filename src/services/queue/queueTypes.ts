@@ -21,6 +21,9 @@ export type QueueItem<Payload = unknown> = Omit<z.infer<typeof queueItemSchema>,
   payload: Payload;
 };
 
+/** The `reason` of an item that `cancel` stopped. */
+export const CANCELLED_REASON = "cancelledByUser";
+
 /** Thrown by `send` when no retry can succeed: the item fails at once. */
 export class PermanentFailure extends Failure {}
 
@@ -31,6 +34,8 @@ export interface SendContext<Payload> {
   /** Persists work that a later attempt need not repeat, such as a finished upload. */
   savePayload(payload: Payload): Promise<void>;
   reportProgress(fraction: number): void;
+  /** Aborted by `cancel`. `send` then rejects at its next step, and no attempt is counted. */
+  signal: AbortSignal;
 }
 
 export interface WriteHandler<Payload> {
@@ -49,6 +54,8 @@ export interface WriteChannel<Payload> {
   enqueue(item: { id: string; orderKey: string; payload: Payload }): Promise<void>;
   /** Sends a failed or deferred item again, with a new count of attempts. */
   retry(id: string): void;
+  /** Marks the item failed at once. A `send` that is past its last check of `signal` still completes. */
+  cancel(id: string): void;
   remove(id: string): Promise<void>;
 }
 

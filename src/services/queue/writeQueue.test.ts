@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createMemoryStorage } from "../../../test/fakes/memoryStorage";
 import { addCleanup } from "../../../test/support/cleanup";
 import { openCache } from "../storage/cache";
-import { DeferredFailure, PermanentFailure } from "./queueTypes";
+import { CANCELLED_REASON, DeferredFailure, PermanentFailure } from "./queueTypes";
 import { openWriteQueue } from "./writeQueue";
 
 const TEN_MINUTES_MS = 600_000;
@@ -176,4 +176,47 @@ it("rejects and drops an item that cannot be persisted", async () => {
 
   await expect(enqueue("a")).rejects.toThrow("disk full");
   expect(getItems()).toEqual([]);
+});
+
+describe("a cancelled item", () => {
+  const rejectOnAbort = (_item, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+
+  it("stays failed, with no attempt counted", async () => {
+    const { channel, enqueue, getItems } = await openTestChannel(rejectOnAbort);
+    await enqueue("a");
+
+    channel.cancel("a");
+    await jest.runAllTimersAsync();
+
+    expect(getItems()).toMatchObject([
+      { status: "failed", reason: CANCELLED_REASON, attemptCount: 0 },
+    ]);
+  });
+
+  it("is not sent after a restart", async () => {
+    const { channel, enqueue, storage } = await openTestChannel(createPendingPromise);
+    await enqueue("a");
+    channel.cancel("a");
+    await jest.runAllTimersAsync();
+    const send = jest.fn();
+
+    await openTestChannel(send, { storage });
+    await jest.runAllTimersAsync();
+
+    expect(send).not.toHaveBeenCalled();
+  });
+
+  it("is retried once the cancelled attempt has ended", async () => {
+    const send = jest.fn().mockImplementationOnce(rejectOnAbort);
+    const { channel, enqueue } = await openTestChannel(send);
+    await enqueue("a");
+
+    channel.cancel("a");
+    channel.retry("a");
+    expect(listSentIds(send)).toEqual(["a"]);
+
+    await jest.runAllTimersAsync();
+    expect(listSentIds(send)).toEqual(["a", "a"]);
+  });
 });

@@ -6,6 +6,7 @@ import { SECOND_MS } from "@domain/time";
 import { getFailureReason } from "../firebase/failureReason";
 import type { Cache } from "../storage/cache";
 import {
+  CANCELLED_REASON,
   DeferredFailure,
   PermanentFailure,
   queueItemSchema,
@@ -23,14 +24,17 @@ const DEFERRED_RETRY_DELAY_MS = 15 * SECOND_MS;
 
 const NEW_ATTEMPT = { status: "pending", attemptCount: 0, reason: null, progress: null } as const;
 
+type Sender = (item: QueueItem, signal: AbortSignal) => Promise<void>;
+
 export async function openWriteQueue(
   cache: Cache,
   network: StoreApi<{ isOnline: boolean }>,
 ): Promise<WriteQueue> {
   const store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
-  const senders = new Map<string, (item: QueueItem) => Promise<void>>();
+  const senders = new Map<string, Sender>();
   const bestEffortKinds = new Set<string>();
   const sendingOrderKeys = new Set<string>();
+  const abortControllers = new Map<string, AbortController>();
   const unsavedIds = new Set<string>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let disconnectCount = 0;
@@ -79,16 +83,20 @@ export async function openWriteQueue(
     scheduleRetry(item.id, RETRY_DELAY_MS * attemptCount);
   }
 
-  async function attemptSend(item: QueueItem, send: (item: QueueItem) => Promise<void>) {
+  async function attemptSend(item: QueueItem, send: Sender) {
     const disconnectCountAtStart = disconnectCount;
+    const controller = new AbortController();
+    abortControllers.set(item.id, controller);
     sendingOrderKeys.add(item.orderKey);
     try {
-      await send(item);
+      await send(item, controller.signal);
       dropItem(item.id);
     } catch (error) {
-      const wasInterrupted = disconnectCount !== disconnectCountAtStart;
+      const wasInterrupted =
+        controller.signal.aborted || disconnectCount !== disconnectCountAtStart;
       if (!wasInterrupted && !isClosed) recordFailure(item, error);
     }
+    abortControllers.delete(item.id);
     sendingOrderKeys.delete(item.orderKey);
     flushItems();
     await saveItems();
@@ -146,10 +154,13 @@ export async function openWriteQueue(
       }
     });
 
-    senders.set(kind, async (item) => {
+    senders.set(kind, async (item, signal) => {
       if (!hasKind(item)) return;
       await handler.send(item, {
-        reportProgress: (progress) => updateItem(item.id, { progress }),
+        signal,
+        reportProgress(progress) {
+          if (!signal.aborted) updateItem(item.id, { progress });
+        },
         savePayload(payload) {
           updateItem(item.id, { payload });
           return saveItems();
@@ -165,6 +176,13 @@ export async function openWriteQueue(
       retry(id) {
         cancelRetryTimer(id);
         updateItem(id, NEW_ATTEMPT);
+        void saveItems();
+        flushItems();
+      },
+      cancel(id) {
+        cancelRetryTimer(id);
+        abortControllers.get(id)?.abort();
+        updateItem(id, { status: "failed", reason: CANCELLED_REASON, progress: null });
         void saveItems();
         flushItems();
       },

@@ -1,0 +1,4 @@
+/** React Native's `AbortSignal` has no `throwIfAborted` method. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error("signal is aborted");
+}
