@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getReactNativePersistence } from "firebase/auth";
+import { Appearance } from "react-native";
 import { loadAppConfig } from "./config";
 import type { AppServices } from "./services/AppServices";
 import { createWebRtcCallTransport } from "./services/calls/webRtcCallTransport";
@@ -36,6 +37,7 @@ export function createReleaseServices(): AppServices {
     media: createExpoMediaServices(mediaStore, compressorVideoTranscoder),
     push: expoPush,
     callTransport: createWebRtcCallTransport(),
+    setColorScheme: Appearance.setColorScheme,
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { browserLocalPersistence, getReactNativePersistence } from "firebase/auth";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 import type { AppServices } from "@/services/AppServices";
 import { netInfoConnectivity } from "@/services/connectivity";
 import { expoCipher } from "@/services/crypto/expoCipher";
@@ -42,6 +42,7 @@ export function createDevServices(): AppServices {
     media: createDevMediaServices(address, firebase),
     push: createLocalPush(address, refusedPermission === "push" ? "refused" : "granted"),
     callTransport: createFakeCallTransport({ refusedPermission }),
+    setColorScheme: isBrowser ? () => {} : Appearance.setColorScheme,
     DateTimePicker: DevDateTimePicker,
     WelcomeFooter: TestLogins,
   };

@@ -31,6 +31,8 @@ export interface SessionServices {
 export interface AppServices extends SessionServices {
   push: Push;
   callTransport: CallTransport;
+  /** Sets the theme of the system's pickers, dialogs and menus. `unspecified` follows the phone. */
+  setColorScheme(scheme: "light" | "dark" | "unspecified"): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered below the Welcome form. */
   WelcomeFooter?: ComponentType;

@@ -49,6 +49,7 @@ export async function renderApp(
     ...headlessServices,
     push: createLocalPush(proxy.address),
     callTransport: createFakeCallTransport(),
+    setColorScheme: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
   };
   const services = { ...defaultServices, ...overrideServices?.(defaultServices) };
