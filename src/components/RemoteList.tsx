@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
 import type { RemoteValue } from "@/services/session/remoteValue";
+import { LoadingPlaceholder } from "./LoadingPlaceholder";
 import { FailureNotice, OfflineNotice } from "./ui/Notice";
 import { useBottomInset } from "./ui/Screen";
 import { RowsSkeleton } from "./ui/Skeleton";
@@ -32,9 +33,16 @@ export function RemoteList<Value, Row>({
     <>
       <OfflineNotice />
       <FailureNotice reason={failureReason} onRetry={source.reload} hasGutter />
-      {rows === undefined && failureReason === null && skeleton}
+      {rows === undefined && (
+        <LoadingPlaceholder failureReason={failureReason} skeleton={skeleton} />
+      )}
       {rows?.length === 0 && (
-        <ScrollView contentContainerStyle={styles.empty}>{emptyState}</ScrollView>
+        <ScrollView
+          refreshControl={<RefreshControl refreshing={false} onRefresh={source.reload} />}
+          contentContainerStyle={styles.empty}
+        >
+          {emptyState}
+        </ScrollView>
       )}
       {rows !== undefined && rows.length > 0 && (
         <FlashList

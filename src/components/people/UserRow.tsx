@@ -19,6 +19,7 @@ export function UserRow({ userId, caption, ...rowProps }: UserRowProps) {
       {...rowProps}
       title={useDisplayName(userId)}
       caption={caption ?? (user ? `@${user.handle}` : undefined)}
+      isLoading={user === undefined}
       leading={<UserAvatar userId={userId} />}
     />
   );

@@ -59,6 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.outline,

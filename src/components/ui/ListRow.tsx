@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Switch } from "react-native-paper";
 import { accents } from "@/styles/colors";
@@ -7,6 +8,7 @@ import { createThemedStyles, useTheme } from "@/styles/theme";
 import { useControlColors, type ControlVariant } from "./controlColors";
 import { Icon } from "./Icon";
 import type { IconRole } from "./iconGlyphs";
+import { LinesSkeleton } from "./Skeleton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -52,6 +54,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   isSelected?: boolean;
+  /** Shows a skeleton instead of the title and the caption. */
+  isLoading?: boolean;
   onPress?(): void;
 }
 
@@ -64,23 +68,29 @@ export function ListRow({
   trailing,
   isDestructive,
   isSelected,
+  isLoading,
   onPress,
 }: ListRowProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const content = (
     <>
       {leading ??
         (icon && <IconDisc icon={icon} variant={isDestructive ? "danger" : iconVariant} />)}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" tone={isDestructive ? "error" : "onSurface"}>
-          {title}
-        </Text>
-        {Boolean(caption) && (
-          <Text variant="caption" tone="onSurfaceCaption">
-            {caption}
+      {isLoading ? (
+        <LinesSkeleton />
+      ) : (
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" tone={isDestructive ? "error" : "onSurface"}>
+            {title}
           </Text>
-        )}
-      </View>
+          {Boolean(caption) && (
+            <Text variant="caption" tone="onSurfaceCaption">
+              {caption}
+            </Text>
+          )}
+        </View>
+      )}
       {trailing === undefined && onPress ? (
         <Icon name="forward" tone="onSurfaceCaption" />
       ) : (
@@ -90,7 +100,12 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={isLoading ? t("loading") : undefined}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

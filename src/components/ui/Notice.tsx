@@ -30,10 +30,12 @@ export function Notice({ message, variant = "info", icon, action, hasGutter, sty
       aria-live="polite"
       style={[styles.notice, styles[variant], hasGutter && styles.gutter, style]}
     >
-      <Icon name={icon ?? (variant === "error" ? "error" : "info")} size="small" tone={tone} />
-      <Text variant="bodySmall" tone={tone} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon name={icon ?? (variant === "error" ? "error" : "info")} size="small" tone={tone} />
+        <Text variant="bodySmall" tone={tone} style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="label" tone={variant === "info" ? "link" : tone} align="right">
@@ -79,8 +81,9 @@ const useStyles = createThemedStyles((colors) => ({
   notice: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
@@ -88,11 +91,20 @@ const useStyles = createThemedStyles((colors) => ({
   error: { backgroundColor: colors.errorSurface },
   inverse: { backgroundColor: colors.onSurface },
   gutter: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // An action that needs more than the remaining width moves to a line of its own.
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: "72%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: "40%",
+    maxWidth: "100%",
     justifyContent: "center",
   },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { RefreshControl, View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -40,10 +40,12 @@ interface ScrollScreenProps extends ScreenProps {
   header: ReactNode;
   /** Pinned at the bottom and above the keyboard, such as a form's main button. */
   footer?: ReactNode;
+  /** Adds pull to refresh. */
+  onRefresh?(): void;
 }
 
 /** A form or a page of settings. It scrolls the focused field above the keyboard. */
-export function ScrollScreen({ header, footer, children }: ScrollScreenProps) {
+export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -53,6 +55,7 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps) {
       <KeyboardAwareScrollView
         bottomOffset={spacing.xxl + (footer ? sizes.primaryButton + spacing.xl : 0)}
         keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl refreshing={false} onRefresh={onRefresh} />}
         contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset }]}
       >
         {children}

@@ -27,6 +27,16 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
+/** The skeleton of a row's title and caption. */
+export function LinesSkeleton() {
+  return (
+    <View style={styles.lines}>
+      <SkeletonBlock width="45%" height={14} />
+      <SkeletonBlock width="75%" height={12} />
+    </View>
+  );
+}
+
 /** The skeleton of a list of people, chats or notifications. */
 export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   return (
@@ -34,10 +44,7 @@ export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock width={48} height={48} />
-          <View style={styles.lines}>
-            <SkeletonBlock width="45%" height={14} />
-            <SkeletonBlock width="75%" height={12} />
-          </View>
+          <LinesSkeleton />
         </View>
       ))}
     </Skeleton>

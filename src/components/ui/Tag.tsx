@@ -17,7 +17,7 @@ export function Tag({ label, icon, variant = "muted" }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size="tiny" color={onFill} />}
-      <Text variant="captionStrong" color={onFill} numberOfLines={1}>
+      <Text variant="captionStrong" color={onFill} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -27,10 +27,13 @@ export function Tag({ label, icon, variant = "muted" }: TagProps) {
 const styles = StyleSheet.create({
   tag: {
     minHeight: 30,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
   },
+  label: { flexShrink: 1 },
 });

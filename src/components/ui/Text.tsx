@@ -2,10 +2,14 @@ import type { TextProps as NativeTextProps } from "react-native";
 import { Text as PaperText } from "react-native-paper";
 import type { ColorName } from "@/styles/colors";
 import { useTheme } from "@/styles/theme";
-import { fontFamilies, typography, type TextVariant } from "@/styles/typography";
+import { typography, type TextVariant } from "@/styles/typography";
 
 /** Display type is already large; scaling it further would leave one word on a line. */
-const MAX_DISPLAY_SCALE = 1.3;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  wordmark: 1.3,
+  title: 1.3,
+  subtitle: 1.5,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,14 +30,16 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const font = typography[variant];
   return (
     <PaperText
-      maxFontSizeMultiplier={
-        font.fontFamily === fontFamilies.display ? MAX_DISPLAY_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
-      style={[font, { color: color ?? colors[tone] }, align && { textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: color ?? colors[tone] },
+        align && { textAlign: align },
+        style,
+      ]}
     >
       {children}
     </PaperText>

@@ -1,4 +1,4 @@
-import { useState, type Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radii, sizes, spacing } from "@/styles/metrics";
@@ -26,10 +26,20 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Shown below the field while there is no `error`. */
   hint?: string;
+  /** A button beside the input. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -37,24 +47,27 @@ export function TextField({ label, error, hint, onFocus, onBlur, ...props }: Tex
       <Text aria-hidden variant="caption" tone="onSurfaceCaption">
         {label}
       </Text>
-      <BareTextInput
-        aria-label={label}
-        {...props}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-        ]}
-      />
+      <View style={styles.row}>
+        <BareTextInput
+          aria-label={label}
+          {...props}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            isFocused && styles.focused,
+            error !== undefined && styles.invalid,
+          ]}
+        />
+        {trailing}
+      </View>
       <FieldMessage error={error} hint={hint} />
     </View>
   );
@@ -78,12 +91,15 @@ export function FieldMessage({ error, hint }: Pick<TextFieldProps, "error" | "hi
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   bareInput: {
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
   },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: sizes.primaryButton,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
