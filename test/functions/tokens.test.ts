@@ -1,6 +1,7 @@
 import { DAY_MS } from "@domain/time";
 import { ALL_TIME_PERIOD, getRankingPath } from "@domain/tokens/ranking";
 import { firestore } from "../../functions/src/core/firebase";
+import { leavePlan } from "../../functions/src/plans/attendance";
 import { endPlans } from "../../functions/src/plans/endPlans";
 import { createTokensFunctions } from "../../functions/src/tokens";
 import { purgeTokensData, withdrawTokensData } from "../../functions/src/tokens/purge";
@@ -132,6 +133,15 @@ it("gives 20 to the host and 10 to each of three attendees when a plan ends", as
   await waitUntil(async () => {
     expect(await Promise.all([maya, ...attendees].map(readTokenBalance))).toEqual([20, 10, 10, 10]);
   });
+});
+
+it("awards an attendee who leaves after the end, before the plan is marked as past", async () => {
+  const { maya, tomas } = await createTestCampus();
+  const plan = await createTestPlan(maya, { attendeeIds: [tomas.userId] });
+
+  await leavePlan(plan.id, tomas.userId, plan.endsAt + 1);
+
+  await waitUntil(async () => expect(await readTokenBalance(tomas)).toBe(10));
 });
 
 describe("deleting an account", () => {

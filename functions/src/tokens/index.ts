@@ -46,7 +46,9 @@ export function createTokensFunctions() {
       async ({ data }) => {
         if (!data || data.before.get("state") === "past") return;
         const plan = parseDocument(planSchema, data.after);
-        const awards = listPlanAwards(plan);
+        // The write that marks a plan as past may also be an attendee leaving after its end.
+        const { attendeeIds } = parseDocument(planSchema, data.before);
+        const awards = listPlanAwards({ ...plan, attendeeIds });
         if (awards.length === 0) return;
         const university = await getUniversity(plan.universityId);
         for (const award of awards) await awardTokens(university, award);
