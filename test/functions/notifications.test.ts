@@ -40,6 +40,16 @@ describe("triggers", () => {
     await waitForNotification(maya, { type: "like", actorId: tomas.userId, targetId: post.id });
   });
 
+  it("ignores a like's creation event that carries no document", async () => {
+    const { maya, tomas } = await createTestCampus();
+    const post = await createTestPost(maya);
+    const data = await firestore.doc(`posts/${post.id}/likes/${tomas.userId}`).get();
+
+    await functions.notifyOfLike.run({ data, params: { postId: post.id, userId: tomas.userId } });
+
+    expect(await listNotifications(maya)).toEqual([]);
+  });
+
   it("notifies the author of a comment", async () => {
     const { maya, tomas } = await createTestCampus();
     const post = await createTestPost(maya);

@@ -16,7 +16,7 @@ export function createModerationFunctions(services: FunctionServices) {
     releaseHeldMedia: onDocumentDeleted(
       { document: "reportEvidence/{reportId}", retry: true },
       async ({ data }) => {
-        if (!data) return;
+        if (!data?.exists) return;
         const { authorId, deletedMediaKeys } = parseDocument(evidenceSchema, data);
         await removeMedia(
           services,

@@ -69,13 +69,16 @@ export function createNotificationsFunctions(services: FunctionServices) {
     }),
 
     // The id holds no time, so liking a post a second time does not notify again.
-    notifyOfLike: onDocumentCreated("posts/{postId}/likes/{userId}", ({ params }) =>
-      notifyPostAuthor(services.pushSender, {
-        id: `${params.postId}_${params.userId}`,
-        type: "like",
-        targetId: params.postId,
-        actorId: params.userId,
-      }),
+    notifyOfLike: onDocumentCreated(
+      "posts/{postId}/likes/{userId}",
+      ({ data, params }) =>
+        data?.exists &&
+        notifyPostAuthor(services.pushSender, {
+          id: `${params.postId}_${params.userId}`,
+          type: "like",
+          targetId: params.postId,
+          actorId: params.userId,
+        }),
     ),
 
     notifyOfPlanUpdate: onDocumentUpdated(
