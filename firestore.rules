@@ -220,8 +220,15 @@ service cloud.firestore {
           || canMessage(memberIds[0] == request.auth.uid ? memberIds[1] : memberIds[0]));
     }
 
-    // A wrapped key is 48 bytes, or 64 characters of base64. The ciphertext limit holds the longest
-    // text that the app accepts.
+    // A wrapped key is 48 bytes, or 64 characters of base64. Rules have no loops, so one pattern
+    // checks them all, and the total size rules out a value that holds the separator.
+    function areWrappedKeys(values) {
+      let joinedValues = values.join(' ');
+      return joinedValues.size() == values.size() * 65 - 1
+        && joinedValues.matches('[A-Za-z0-9+/]{64}( [A-Za-z0-9+/]{64})*');
+    }
+
+    // The ciphertext limit holds the longest text that the app accepts.
     function isEnvelopeFor(data, deviceKeys) {
       return data.senderDeviceId == request.auth.token.deviceId
         && data.senderPublicKey == deviceKeys[data.senderDeviceId].publicKey
@@ -229,7 +236,7 @@ service cloud.firestore {
         && data.ciphertext.size() <= 262144
         && data.wrappedKeys is map
         && data.wrappedKeys.keys().toSet() == deviceKeys.keys().toSet()
-        && data.wrappedKeys.values().join('').size() == deviceKeys.size() * 64;
+        && areWrappedKeys(data.wrappedKeys.values());
     }
 
     function isNewMessage(data, conversationId, conversation) {

@@ -135,6 +135,12 @@ describe("creating a message", () => {
     ["a sentAt from the client", () => ({ sentAt: Timestamp.fromMillis(0) })],
     ["an updatedAt from the client", () => ({ updatedAt: Timestamp.fromMillis(0) })],
     ["an unknown field", () => ({ text: "Hello" })],
+    [
+      "a number among the wrapped keys",
+      ({ maya, tomas }) => ({
+        wrappedKeys: { [maya.deviceId]: "A".repeat(127), [tomas.deviceId]: 1 },
+      }),
+    ],
     ["an oversized ciphertext", () => ({ ciphertext: "A".repeat(262_145) })],
     [
       "oversized wrapped keys",

@@ -7,7 +7,8 @@ import { createTestIdentity } from "../../dev/accounts/testLogin";
 import { writeDevice, writeUser, type UserFields } from "../../dev/accounts/writeUser";
 import { firestore } from "../../functions/src/core/firebase";
 
-// Tests share one backend and never clear it. Each makes a university of its own.
+// Each jest worker has its own backend, which its tests never clear. So each test makes a
+// university of its own.
 
 export type TestUser = Identity & { handle: string; displayName: string };
 
