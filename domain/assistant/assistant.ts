@@ -53,6 +53,6 @@ export const askAssistantContract = defineCallable({
 
 export const clearAssistantHistoryContract = defineCallable({
   name: "clearAssistantHistory",
-  input: z.object({}),
+  input: z.strictObject({}),
   output: z.null(),
 });

@@ -33,7 +33,10 @@ export const registerDeviceContract = defineCallable({
   input: z.object({
     publicKey: publicKeySchema,
     name: deviceNameSchema,
-    /** The device to sign out, after a `limitReached` result. */
+    /**
+     * The device to sign out: one chosen after a `limitReached` result, or this phone's earlier one.
+     * An id that is not an active device of the account is ignored.
+     */
     replacedDeviceId: idSchema.nullable().default(null),
   }),
   output: z.discriminatedUnion("status", [
@@ -50,6 +53,6 @@ export const revokeDeviceContract = defineCallable({
 
 export const updateLastSeenContract = defineCallable({
   name: "updateLastSeen",
-  input: z.object({}),
+  input: z.strictObject({}),
   output: z.null(),
 });

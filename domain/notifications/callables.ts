@@ -13,6 +13,6 @@ export const registerPushTokenContract = defineCallable({
 /** Marks the caller's notifications that were created at or before `upTo`. */
 export const markNotificationsReadContract = defineCallable({
   name: "markNotificationsRead",
-  input: z.object({ upTo: z.number() }),
+  input: z.object({ upTo: z.number().min(0).max(Number.MAX_SAFE_INTEGER) }),
   output: z.null(),
 });

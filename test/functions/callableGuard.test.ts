@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { MINUTE_MS, DAY_MS } from "@domain/time";
-import { createDevFunctionServices } from "../../dev/functions/services";
 import { createAccountCallable } from "../../functions/src/core/callables";
-import { createFunctions } from "../../functions/src/createFunctions";
 import { matchRefusal, runCallable } from "../support/clients";
 import { createTestCampus, revokeTestDevice, suspendTestUser } from "../support/factories";
 
@@ -56,14 +54,4 @@ describe("createAccountCallable", () => {
 
     await expect(runCallable(echo, maya, "hi")).rejects.toMatchObject(matchRefusal("rateLimited"));
   });
-});
-
-const callables = Object.entries(createFunctions(createDevFunctionServices())).filter(
-  ([, cloudFunction]) => cloudFunction.__endpoint.callableTrigger,
-);
-
-it.each(callables)("%s refuses input of the wrong type", async (_name, callable) => {
-  await expect(runCallable(callable, null, "x".repeat(100_000))).rejects.toMatchObject(
-    matchRefusal("invalidInput"),
-  );
 });

@@ -45,8 +45,8 @@ export function createRequestCode(services: FunctionServices) {
   return createPublicCallable(requestCodeContract, async ({ email, language }, context) => {
     const { now } = context;
     const secret = services.signInSecret;
-    await getUniversityId(email);
     await limitIpAddress(requestCodeContract.name, context, secret);
+    await getUniversityId(email);
     await enforceRateLimit(requestCodeContract.name, hashEmail(email), EMAIL_RATE_LIMIT, now);
     const code = await issueCode({ email, secret, now });
     try {
@@ -64,8 +64,8 @@ export function createVerifyCode(services: FunctionServices) {
   return createPublicCallable(verifyCodeContract, async ({ email, code }, context) => {
     const { now } = context;
     const secret = services.signInSecret;
-    const universityId = await getUniversityId(email);
     await limitIpAddress(verifyCodeContract.name, context, secret);
+    const universityId = await getUniversityId(email);
     await consumeCode(code, { email, secret, now });
 
     const account = await findOrCreateAccount(email, universityId, now);
