@@ -1,5 +1,6 @@
 import type { Transaction } from "firebase-admin/firestore";
 import { getPartnerId } from "@domain/chats/conversation";
+import { deleteMatchingDocuments } from "../core/deleteMatchingDocuments";
 import { firestore } from "../core/firebase";
 import {
   changeMembers,
@@ -39,7 +40,8 @@ export async function purgeChatsData(userId: string): Promise<void> {
     );
     if (isAbandoned) await firestore.recursiveDelete(conversation);
   }
-  const receipts = await firestore.collectionGroup("receipts").where("userId", "==", userId).get();
-  await Promise.all(receipts.docs.map((receipt) => receipt.ref.delete()));
+  await deleteMatchingDocuments(
+    firestore.collectionGroup("receipts").where("userId", "==", userId),
+  );
   await firestore.recursiveDelete(firestore.collection(`accounts/${userId}/chatSettings`));
 }

@@ -1,17 +1,34 @@
-import { Filter } from "firebase-admin/firestore";
+import { Filter, type Query } from "firebase-admin/firestore";
 import type { Account } from "@domain/accounts/account";
 import type { User } from "@domain/accounts/user";
 import { parseDocument } from "@domain/documents";
+import { getOtherUserId } from "@domain/friends/friendStatus";
 import { friendshipSchema, getBlockId, getPairId } from "@domain/friends/relationship";
 import { findUser } from "./accounts";
 import { firestore } from "./firebase";
 import { createRefusal } from "./refusal";
 
-export async function isBlockedEitherWay(userId: string, otherUserId: string): Promise<boolean> {
-  const blocks = await firestore.getAll(
+export function getFriendshipReference(userId: string, otherUserId: string) {
+  return firestore.doc(`friendships/${getPairId(userId, otherUserId)}`);
+}
+
+/** The two documents that can hold a block between the users, one for each direction. */
+export function listBlockReferences(userId: string, otherUserId: string) {
+  return [
     firestore.doc(`blocks/${getBlockId(userId, otherUserId)}`),
     firestore.doc(`blocks/${getBlockId(otherUserId, userId)}`),
-  );
+  ];
+}
+
+export function queryAcceptedFriendships(userId: string): Query {
+  return firestore
+    .collection("friendships")
+    .where("userIds", "array-contains", userId)
+    .where("state", "==", "accepted");
+}
+
+export async function isBlockedEitherWay(userId: string, otherUserId: string): Promise<boolean> {
+  const blocks = await firestore.getAll(...listBlockReferences(userId, otherUserId));
   return blocks.some((block) => block.exists);
 }
 
@@ -31,19 +48,15 @@ export async function listBlockedEitherWay(userId: string): Promise<Set<string>>
 }
 
 export async function areFriends(userId: string, otherUserId: string): Promise<boolean> {
-  const friendship = await firestore.doc(`friendships/${getPairId(userId, otherUserId)}`).get();
+  const friendship = await getFriendshipReference(userId, otherUserId).get();
   return friendship.get("state") === "accepted";
 }
 
 export async function listFriendIds(userId: string): Promise<string[]> {
-  const friendships = await firestore
-    .collection("friendships")
-    .where("userIds", "array-contains", userId)
-    .where("state", "==", "accepted")
-    .get();
+  const friendships = await queryAcceptedFriendships(userId).get();
   return friendships.docs
     .map((snapshot) => parseDocument(friendshipSchema, snapshot))
-    .map(({ userA, userB }) => (userA === userId ? userB : userA));
+    .map((friendship) => getOtherUserId(friendship, userId));
 }
 
 /** Refuses with the same `notFound` for a missing user, another university and a block. */

@@ -1,8 +1,9 @@
 import type { Query } from "firebase-admin/firestore";
 import { onDocumentWritten } from "firebase-functions/firestore";
 import { parseDocument } from "@domain/documents";
-import { friendshipSchema, getPairId } from "@domain/friends/relationship";
+import { friendshipSchema } from "@domain/friends/relationship";
 import { firestore } from "../core/firebase";
+import { getFriendshipReference } from "../core/relationships";
 import { createEntryFields, findListing, getEntryReference, type EntryKind } from "./entryKind";
 
 /** Gives `viewerId` an entry for each of `targets` if the two are friends now, and none otherwise. */
@@ -13,9 +14,7 @@ async function syncViewerEntries(
   viewerId: string,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    const friendship = await transaction.get(
-      firestore.doc(`friendships/${getPairId(ownerId, viewerId)}`),
-    );
+    const friendship = await transaction.get(getFriendshipReference(ownerId, viewerId));
     const isFriend = friendship.get("state") === "accepted";
     for (const target of (await transaction.get(targets)).docs) {
       const entry = getEntryReference(kind, target.ref, viewerId);

@@ -6,7 +6,7 @@ import type { FunctionServices } from "../FunctionServices";
 import { removeComment, syncComment } from "./comments";
 import { updatePostCount } from "./counts";
 import { postEntryKind } from "./entryKinds";
-import { removePostRemains, stampStoryExpiry } from "./posts";
+import { removePostDependents, setStoryExpiry } from "./posts";
 
 export function createFeedFunctions(services: FunctionServices) {
   return {
@@ -18,8 +18,8 @@ export function createFeedFunctions(services: FunctionServices) {
         if (!data) return;
         const { before, after } = data;
         if (hasListingChanged(postEntryKind, data)) await syncEntries(postEntryKind, after.ref);
-        if (after.get("isStory") && !after.get("expiresAt")) await stampStoryExpiry(after.ref);
-        if (before.exists && !after.exists) await removePostRemains(before, services);
+        if (after.get("isStory") && !after.get("expiresAt")) await setStoryExpiry(after.ref);
+        if (before.exists && !after.exists) await removePostDependents(before, services);
       },
     ),
 

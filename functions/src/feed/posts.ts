@@ -7,7 +7,7 @@ import type { FunctionServices } from "../FunctionServices";
 import { removeMedia } from "../media/removeMedia";
 
 /** Sets the `expiresAt` that a client cannot compute, since the server assigns `createdAt`. */
-export async function stampStoryExpiry(story: DocumentReference): Promise<void> {
+export async function setStoryExpiry(story: DocumentReference): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(story);
     if (!snapshot.exists) return;
@@ -17,7 +17,7 @@ export async function stampStoryExpiry(story: DocumentReference): Promise<void> 
 }
 
 /** Removes what belongs to a deleted post: its subcollections, other users' saves and its media. */
-export async function removePostRemains(
+export async function removePostDependents(
   post: DocumentSnapshot,
   services: FunctionServices,
 ): Promise<void> {

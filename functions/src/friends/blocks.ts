@@ -1,8 +1,8 @@
 import { onDocumentWritten } from "firebase-functions/firestore";
 import { blockSchema, type Block } from "@domain/friends/block";
 import { parseOptionalDocument } from "@domain/documents";
-import { getBlockId, getPairId } from "@domain/friends/relationship";
 import { firestore } from "../core/firebase";
+import { getFriendshipReference, listBlockReferences } from "../core/relationships";
 
 export function getHiddenUserReference(userId: string, otherUserId: string) {
   return firestore.doc(`accounts/${userId}/hiddenUsers/${otherUserId}`);
@@ -12,11 +12,8 @@ export function getHiddenUserReference(userId: string, otherUserId: string) {
 function applyBlock({ blockerId, blockedId, createdAt }: Block): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const [friendship, blocks, accounts] = await Promise.all([
-      transaction.get(firestore.doc(`friendships/${getPairId(blockerId, blockedId)}`)),
-      transaction.getAll(
-        firestore.doc(`blocks/${getBlockId(blockerId, blockedId)}`),
-        firestore.doc(`blocks/${getBlockId(blockedId, blockerId)}`),
-      ),
+      transaction.get(getFriendshipReference(blockerId, blockedId)),
+      transaction.getAll(...listBlockReferences(blockerId, blockedId)),
       transaction.getAll(
         firestore.doc(`accounts/${blockerId}`),
         firestore.doc(`accounts/${blockedId}`),

@@ -8,26 +8,26 @@ import {
   requestFriendshipContract,
 } from "@domain/friends/callables";
 import { getFriendStatus, MAX_FRIEND_COUNT } from "@domain/friends/friendStatus";
-import { friendshipSchema, getBlockId, getPairId } from "@domain/friends/relationship";
+import { friendshipSchema } from "@domain/friends/relationship";
 import { DAY_MS } from "@domain/time";
 import { createAccountCallable } from "../core/callables";
 import { firestore } from "../core/firebase";
 import { createRefusal } from "../core/refusal";
+import {
+  getFriendshipReference,
+  listBlockReferences,
+  queryAcceptedFriendships,
+} from "../core/relationships";
 
 const REQUEST_RATE_LIMIT = { maxCount: 200, windowMs: DAY_MS };
 
-function getFriendshipReference(userId: string, otherUserId: string) {
-  return firestore.doc(`friendships/${getPairId(userId, otherUserId)}`);
-}
-
 /** Reads in `transaction`, so that no friendship is made across a block or deletion in progress. */
 async function readFriendStatus(transaction: Transaction, account: Account, otherUserId: string) {
-  const [friendship, user, otherUser, ...blocks] = await Promise.all([
+  const [friendship, user, otherUser, blocks] = await Promise.all([
     transaction.get(getFriendshipReference(account.id, otherUserId)),
     transaction.get(firestore.doc(`users/${account.id}`)),
     transaction.get(firestore.doc(`users/${otherUserId}`)),
-    transaction.get(firestore.doc(`blocks/${getBlockId(account.id, otherUserId)}`)),
-    transaction.get(firestore.doc(`blocks/${getBlockId(otherUserId, account.id)}`)),
+    transaction.getAll(...listBlockReferences(account.id, otherUserId)),
   ]);
   if (!user.exists) throw createRefusal("forbidden", "the caller has not finished onboarding");
   const isVisible =
@@ -102,13 +102,7 @@ function recountFriends(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(firestore.doc(`profiles/${userId}`));
     if (!profile.exists) return;
-    const friendships = await transaction.get(
-      firestore
-        .collection("friendships")
-        .where("userIds", "array-contains", userId)
-        .where("state", "==", "accepted")
-        .count(),
-    );
+    const friendships = await transaction.get(queryAcceptedFriendships(userId).count());
     const friendCount = friendships.data().count;
     if (friendCount !== profile.get("friendCount"))
       transaction.update(profile.ref, { friendCount });

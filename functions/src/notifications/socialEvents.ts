@@ -1,3 +1,4 @@
+import { getOtherUserId } from "@domain/friends/friendStatus";
 import type { Friendship } from "@domain/friends/relationship";
 import { firestore } from "../core/firebase";
 import type { NotificationEvent } from "./NotificationEvent";
@@ -20,8 +21,8 @@ export async function notifyOfFriendship(
   before: Friendship | null,
   after: Friendship,
 ): Promise<void> {
-  const { id, requesterId, userA, userB } = after;
-  const addresseeId = userA === requesterId ? userB : userA;
+  const { id, requesterId } = after;
+  const addresseeId = getOtherUserId(after, requesterId);
   const describeEvent = (actorId: string, recipientId: string) => ({
     id,
     actorId,
