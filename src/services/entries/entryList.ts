@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { timestampSchema } from "@domain/schemas";
 import { getBlockedUserIdStore } from "../relationships/blocks";
+import { createRetainer } from "../session/retainer";
 import type { Session } from "../session/session";
 import type { EntryList, EntryListOptions, EntryListState } from "./entryListTypes";
 import { openLivePages, PAGE_SIZE, type LivePages } from "./livePages";
@@ -44,7 +45,6 @@ export function createEntryList<Item extends { id: string }>(
   let pages: LivePages | undefined;
   let unsubscribeFromBlocks: (() => void) | undefined;
   let requestedItemCount = 0;
-  let retainCount = 0;
 
   function listRows() {
     const { hasMore } = store.getState();
@@ -156,21 +156,11 @@ export function createEntryList<Item extends { id: string }>(
     store,
     getOwnerId: options.getOwnerId,
     watchItem: targets.watch,
-    retain() {
-      retainCount += 1;
-      if (retainCount === 1) startListening();
-      return () => {
-        retainCount -= 1;
-        if (retainCount === 0) stopListening();
-      };
-    },
+    ...createRetainer(startListening, stopListening),
     loadMore() {
       if (!store.getState().isCurrent) return;
       requestedItemCount = Math.max(requestedItemCount, listRows().length + MIN_ADDED_ITEM_COUNT);
       handleChange();
-    },
-    reload() {
-      if (retainCount > 0) startListening();
     },
     insertItem(item, sortTime) {
       insertedTimes.set(item.id, sortTime);

@@ -1,7 +1,9 @@
 import { doc, type DocumentReference, type Query } from "firebase/firestore";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { idSchema } from "@domain/schemas";
 import { listenToDocument, listenToQuery } from "../firebase/listeners";
+import { createRetainer } from "./retainer";
 import { defineSessionSingleton, type Session } from "./session";
 
 export interface RemoteState<Value> {
@@ -34,7 +36,7 @@ export function createRemoteValue<Value>(
   listen: Listen<Value>,
 ): RemoteValue<Value> {
   const store = createStore<RemoteState<Value>>(() => ({ value: undefined, failureReason: null }));
-  let retainCount = 0;
+  const retainer = createRetainer(startListening, stopListening);
   let isCacheValid = true;
   let unsubscribe: (() => void) | undefined;
 
@@ -59,29 +61,19 @@ export function createRemoteValue<Value>(
   }
 
   void session.cache.read(cacheKey, schema).then((value) => {
-    const isAwaited = isCacheValid && store.getState().value === undefined;
-    if (isAwaited && value !== undefined) store.setState({ value });
+    const needsCachedValue = isCacheValid && store.getState().value === undefined;
+    if (needsCachedValue && value !== undefined) store.setState({ value });
   });
   session.onClose(stopListening);
 
   return {
     store,
-    retain() {
-      retainCount += 1;
-      if (retainCount === 1) startListening();
-      return () => {
-        retainCount -= 1;
-        if (retainCount === 0) stopListening();
-      };
-    },
-    reload() {
-      if (retainCount > 0) startListening();
-    },
+    ...retainer,
     invalidate() {
       isCacheValid = false;
       store.setState({ value: undefined });
       void session.cache.remove(cacheKey);
-      if (retainCount > 0) startListening();
+      retainer.reload();
     },
   };
 }
@@ -111,6 +103,9 @@ export function createRemoteQuery<Value>(
   );
 }
 
+/** Replaces a malformed id from a link, which Firestore would throw on. No document has this id. */
+const documentIdSchema = idSchema.catch("~");
+
 /** Returns a getter of the session's one `RemoteValue` for each document of `collectionPath`. */
 export function defineRemoteDocuments<Value>(collectionPath: string, schema: z.ZodType<Value>) {
   const getDocuments = defineSessionSingleton(() => new Map<string, RemoteValue<Value | null>>());
@@ -118,7 +113,11 @@ export function defineRemoteDocuments<Value>(collectionPath: string, schema: z.Z
     const documents = getDocuments(session);
     const document =
       documents.get(id) ??
-      createRemoteDocument(session, doc(session.firestore, collectionPath, id), schema);
+      createRemoteDocument(
+        session,
+        doc(session.firestore, collectionPath, documentIdSchema.parse(id)),
+        schema,
+      );
     documents.set(id, document);
     return document;
   };
