@@ -5,9 +5,11 @@ import {
   type Rendition,
 } from "@domain/media/mediaReference";
 import { PermanentFailure } from "../queue/queueTypes";
+import { throwIfAborted } from "../throwIfAborted";
 import type { LocalFile, MediaServices } from "./MediaServices";
 import { encryptPart, listParts, listRenditions, type MediaPart } from "./partEncryption";
 import {
+  getMediaKey,
   getSourceVideoName,
   getStagedFileName,
   type MediaContext,
@@ -30,11 +32,14 @@ async function transcodeOnce(
   media: MediaServices,
   staged: StagedMedia,
   onProgress: ProgressListener,
+  signal: AbortSignal | undefined,
 ): Promise<void> {
   const name = getStagedFileName(staged, "full");
   if (await media.stagingDirectory.findFile(name)) return;
   const source = await getStagedFile(media, getSourceVideoName(staged.id));
   const transcodedUri = await media.videoTranscoder.transcode(source.uri, onProgress);
+  // By now the media may have been discarded, or be part of another upload.
+  throwIfAborted(signal);
   await media.stagingDirectory.moveFile(transcodedUri, name);
   await media.stagingDirectory.removeFile(source.name);
 }
@@ -49,14 +54,21 @@ export function readStagedPart(
   return media.stagingDirectory.readBytes(name, index * PART_BYTE_COUNT, PART_BYTE_COUNT);
 }
 
+/** An aborted `signal` rejects the upload before its next part. */
 export async function encryptAndUpload(
   { userId, services: { cipher, media } }: MediaContext,
   staged: StagedMedia,
   onProgress: ProgressListener = () => {},
+  signal?: AbortSignal,
 ): Promise<MediaReference> {
   const transcodingShare = staged.kind === "video" ? TRANSCODING_SHARE : 0;
   if (staged.kind === "video") {
-    await transcodeOnce(media, staged, (fraction) => onProgress(fraction * transcodingShare));
+    await transcodeOnce(
+      media,
+      staged,
+      (fraction) => onProgress(fraction * transcodingShare),
+      signal,
+    );
   }
 
   const { byteCount } = await getStagedFile(media, getStagedFileName(staged, "full"));
@@ -69,11 +81,12 @@ export async function encryptAndUpload(
   }
 
   const { id, ...fields } = staged;
-  const reference: MediaReference = { ...fields, key: `${userId}/${id}`, partCount };
+  const reference: MediaReference = { ...fields, key: getMediaKey(userId, id), partCount };
   const uploads = listRenditions(staged).flatMap((rendition) =>
     listParts(reference, rendition).map((part) => ({ rendition, part })),
   );
   for (const [uploadedCount, { rendition, part }] of uploads.entries()) {
+    throwIfAborted(signal);
     const plaintext = await readStagedPart(media, staged, rendition, part);
     await media.store.upload(await encryptPart(cipher, part, plaintext), part.objectKey, (share) =>
       onProgress(

@@ -37,6 +37,11 @@ export interface RecordedVoice {
 
 type StagedContent = Omit<StagedMedia, "id" | "decryptionKey">;
 
+/** The key under which staged media is, or will be, uploaded. */
+export function getMediaKey(userId: string, stagedId: string): string {
+  return `${userId}/${stagedId}`;
+}
+
 export function getStagedFileName(
   { id, mimeType }: Pick<StagedMedia, "id" | "mimeType">,
   rendition: Rendition,

@@ -11,11 +11,19 @@ const TEN_MINUTES_MS = 600_000;
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"] }));
 afterEach(() => jest.useRealTimers());
 
-async function openTestChannel(send, { storage = createMemoryStorage(), isOnline = true } = {}) {
+async function openTestChannel(
+  send,
+  { storage = createMemoryStorage(), isOnline = true, isBestEffort = false } = {},
+) {
   const network = createStore(() => ({ isOnline }));
   const queue = await openWriteQueue(await openCache(storage), network);
   addCleanup(queue.close);
-  const channel = queue.openChannel({ kind: "note", payloadSchema: z.string(), send });
+  const channel = queue.openChannel({
+    kind: "note",
+    payloadSchema: z.string(),
+    isBestEffort,
+    send,
+  });
   return {
     queue,
     channel,
@@ -218,5 +226,25 @@ describe("a cancelled item", () => {
 
     await jest.runAllTimersAsync();
     expect(listSentIds(send)).toEqual(["a", "a"]);
+  });
+});
+
+describe("a best-effort item", () => {
+  it("is dropped after three attempts", async () => {
+    const send = jest.fn().mockRejectedValue(new Error("refused"));
+    const { enqueue, getItems } = await openTestChannel(send, { isBestEffort: true });
+
+    await enqueue("a");
+    await jest.runAllTimersAsync();
+
+    expect([listSentIds(send), getItems()]).toEqual([["a", "a", "a"], []]);
+  });
+
+  it("does not count as an unsent write", async () => {
+    const { enqueue, queue } = await openTestChannel(createPendingPromise, { isBestEffort: true });
+
+    await enqueue("a");
+
+    expect(queue.countItems()).toBe(0);
   });
 });
