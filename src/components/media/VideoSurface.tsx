@@ -1,11 +1,18 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView, type VideoPlayer } from "expo-video";
-import { useEffect } from "react";
+import { useEffect, useImperativeHandle, type Ref } from "react";
 import { StyleSheet } from "react-native";
 
 const PROGRESS_INTERVAL_SEC = 0.1;
 
+export interface PlaybackHandle {
+  /** Moves to a share of the duration, from 0 to 1. */
+  seekTo(fraction: number): void;
+}
+
 export interface PlaybackProps {
+  /** Null until the video has downloaded. */
+  playbackRef?: Ref<PlaybackHandle>;
   isPlaying: boolean;
   /** Defaults to false. */
   isMuted?: boolean;
@@ -24,9 +31,14 @@ function configurePlayer(player: VideoPlayer, isMuted: boolean, isLooping: boole
   player.audioMixingMode = "auto";
 }
 
+function seekPlayer(player: VideoPlayer, fraction: number): void {
+  player.currentTime = fraction * player.duration;
+}
+
 /** Plays a local file over whatever is behind it. */
 export function VideoSurface({
   uri,
+  playbackRef,
   isPlaying,
   isMuted = false,
   isLooping = true,
@@ -39,6 +51,13 @@ export function VideoSurface({
     newPlayer.timeUpdateEventInterval = onProgress ? PROGRESS_INTERVAL_SEC : 0;
   });
 
+  useImperativeHandle(playbackRef, () => ({
+    seekTo(fraction) {
+      seekPlayer(player, fraction);
+      // A paused player reports no time update.
+      onProgress?.(fraction);
+    },
+  }));
   useEffect(() => configurePlayer(player, isMuted, isLooping), [player, isMuted, isLooping]);
   useEffect(() => {
     if (isPlaying) player.play();

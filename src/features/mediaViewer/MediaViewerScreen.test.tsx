@@ -57,6 +57,18 @@ it.each([
   expect(player).toMatchObject(expectedState);
 });
 
+it("seeks the video from its position", async () => {
+  const { player } = await renderPlayingVideo();
+  player.playUntil(8);
+  await screen.findByText("0:08 / 0:20", { includeHiddenElements: true });
+
+  fireEvent(screen.getByLabelText("Playback position"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+
+  expect(player).toMatchObject({ currentTime: 13 });
+});
+
 it("pauses the video when another screen covers it", async () => {
   const { navigation, player } = await renderPlayingVideo();
 

@@ -7,6 +7,7 @@ import type { MediaReference } from "@domain/media/mediaReference";
 import { MediaImage } from "@/components/media/MediaImage";
 import { MediaScreen } from "@/components/media/MediaScreen";
 import { VideoPlayer } from "@/components/media/VideoPlayer";
+import type { PlaybackHandle } from "@/components/media/VideoSurface";
 import type { ScreenProps } from "@/navigation/routes";
 import { PagingControls, VideoControls, ViewerControls } from "./ViewerControls";
 
@@ -18,6 +19,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<"MediaViewe
   const { t } = useTranslation("media");
   const windowSize = useWindowDimensions();
   const galleryRef = useRef<GalleryRefType>(null);
+  const playbackRef = useRef<PlaybackHandle>(null);
   const shownKeys = useRef(new Set<string>());
   const progress = useSharedValue(0);
   const [size, setSize] = useState({ width: windowSize.width, height: windowSize.height });
@@ -58,6 +60,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<"MediaViewe
       <VideoPlayer
         key={key}
         reference={reference}
+        playbackRef={pageIndex === index ? playbackRef : undefined}
         isPlaying={pageIndex === index && !isPaused}
         isMuted={isMuted}
         accessibilityLabel={t("viewer.video")}
@@ -91,6 +94,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<"MediaViewe
       <ViewerControls>
         {current?.kind === "video" && (
           <VideoControls
+            playbackRef={playbackRef}
             progress={progress}
             durationSec={current.durationSec ?? 0}
             isPaused={isPaused}

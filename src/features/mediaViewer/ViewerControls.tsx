@@ -1,15 +1,13 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PauseButton, SoundButton } from "@/components/media/PlaybackButtons";
-import { ProgressTrack } from "@/components/media/ProgressTrack";
+import { VideoSeekBar } from "@/components/media/VideoSeekBar";
 import { BackButton } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { useBottomInset } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { formatDuration } from "@/locales/formatTime";
 import { darkColors } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 
@@ -58,17 +56,15 @@ export function PagingControls({ index, pageCount, onIndexChange }: PagingContro
 }
 
 type VideoControlsProps = ComponentProps<typeof PauseButton> &
-  ComponentProps<typeof SoundButton> & { progress: SharedValue<number>; durationSec: number };
+  ComponentProps<typeof SoundButton> &
+  ComponentProps<typeof VideoSeekBar>;
 
-export function VideoControls({ progress, durationSec, ...controls }: VideoControlsProps) {
+export function VideoControls(props: VideoControlsProps) {
   return (
     <View style={styles.capsule}>
-      <PauseButton {...controls} variant="plain" />
-      <ProgressTrack progress={progress} />
-      <Text variant="caption" tone="onMedia">
-        {formatDuration(durationSec)}
-      </Text>
-      <SoundButton {...controls} variant="plain" />
+      <PauseButton {...props} variant="plain" />
+      <VideoSeekBar {...props} />
+      <SoundButton {...props} variant="plain" />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { MediaReference } from "@domain/media/mediaReference";
 import type { Feature } from "@/navigation/routes";
+import { getUploadRemovalChannel } from "@/services/media/abandonUpload";
 import { eraseMediaAtSignOut } from "@/services/media/downloadMedia";
 import { MediaViewerScreen } from "./MediaViewerScreen";
 
@@ -15,5 +16,8 @@ export const mediaViewerFeature: Feature<keyof MediaViewerRoutes> = {
       options: { animation: "fade", gestureEnabled: false },
     },
   },
-  start: eraseMediaAtSignOut,
+  start(session) {
+    eraseMediaAtSignOut(session);
+    getUploadRemovalChannel(session);
+  },
 };

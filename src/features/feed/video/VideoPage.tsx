@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import type { Post } from "@domain/feed/post";
-import { ProgressTrack } from "@/components/media/ProgressTrack";
 import { VideoPlayer } from "@/components/media/VideoPlayer";
+import { VideoSeekBar } from "@/components/media/VideoSeekBar";
+import type { PlaybackHandle } from "@/components/media/VideoSurface";
 import { Icon } from "@/components/ui/Icon";
 import { useBottomInset } from "@/components/ui/Screen";
 import { useSession } from "@/hooks/contexts";
@@ -34,6 +35,7 @@ export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
   const navigation = useNavigation();
   const paddingBottom = useBottomInset();
   const [isPaused, setIsPaused] = useState(false);
+  const playbackRef = useRef<PlaybackHandle>(null);
   const progress = useSharedValue(0);
   useLiveItem(getFeedList(useSession()), post.id);
   if (isPaused && !isVisible) setIsPaused(false);
@@ -52,6 +54,7 @@ export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
       >
         <VideoPlayer
           reference={video}
+          playbackRef={playbackRef}
           isPlaying={isVisible && !isPaused}
           isMuted={isMuted}
           contentFit={video.height > video.width ? "cover" : "contain"}
@@ -74,7 +77,11 @@ export const VideoPage = memo(function VideoPage(props: VideoPageProps) {
         </View>
         <PostText text={post.text} ground="media" onOpen={openPost} />
         <View style={styles.track}>
-          <ProgressTrack progress={progress} />
+          <VideoSeekBar
+            playbackRef={playbackRef}
+            progress={progress}
+            durationSec={video.durationSec ?? 0}
+          />
         </View>
       </Scrim>
     </View>
@@ -98,5 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 * spacing.xxl },
   authorRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
-  track: { flexDirection: "row" },
+  // The track's touch target is taller than it looks.
+  track: { flexDirection: "row", marginVertical: -spacing.md },
 }));
