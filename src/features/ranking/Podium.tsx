@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Score } from "@domain/tokens/ranking";
@@ -6,11 +5,10 @@ import { getFirstName } from "@domain/accounts/getFirstName";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { ColorBlock } from "@/components/ui/ColorBlock";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
-import { useRankedUser } from "./useRankedUser";
+import { ScoreLink } from "./ScoreLink";
 
 export const PODIUM_HEIGHT = 250;
 
@@ -46,27 +44,22 @@ export function Podium({ scores }: { scores: Score[] }) {
 function PodiumUser({ score, rank }: { score: Score; rank: number }) {
   const { t } = useTranslation("tokens");
   const styles = useStyles();
-  const navigation = useNavigation();
-  const user = useRankedUser(score.id);
-  if (user === null) return null;
-  const name = user?.displayName ?? "";
-
   return (
-    <Touchable
-      aria-label={t("ranking.rowLabel", { rank, name, count: score.points })}
-      onPress={() => navigation.navigate("UserProfile", { userId: score.id })}
-      style={styles.user}
-    >
-      <View style={styles.avatarRing}>
-        <UserAvatar userId={score.id} size={rank === 1 ? "large" : "medium"} />
-      </View>
-      <Text variant="label" tone="white" numberOfLines={1} style={styles.name}>
-        {getFirstName(name)}
-      </Text>
-      <Text variant="caption" tone="white" align="center">
-        {t("tokenCount", { count: score.points })}
-      </Text>
-    </Touchable>
+    <ScoreLink score={score} rank={rank} style={styles.user}>
+      {(name) => (
+        <>
+          <View style={styles.avatarRing}>
+            <UserAvatar userId={score.id} size={rank === 1 ? "large" : "medium"} />
+          </View>
+          <Text variant="label" tone="white" numberOfLines={1} style={styles.name}>
+            {getFirstName(name)}
+          </Text>
+          <Text variant="caption" tone="white" align="center">
+            {t("tokenCount", { count: score.points })}
+          </Text>
+        </>
+      )}
+    </ScoreLink>
   );
 }
 

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import type { Comment } from "@domain/feed/comment";
 import { MINUTE_MS } from "@domain/time";
-import { ActionSheet } from "@/components/ui/ActionSheet";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import { IconButton } from "@/components/ui/IconButton";
+import { OptionsMenu } from "@/components/OptionsMenu";
 import { useToast } from "@/components/ui/Toast";
 import { useSession } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
@@ -34,8 +32,6 @@ function CommentMenu({ comment, postAuthorId }: CommentRowProps) {
   const session = useSession();
   const navigation = useNavigation();
   const showToast = useToast();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(
     () => deleteComment(session, comment),
     (reason) => showToast(describeFailure(reason)),
@@ -43,44 +39,34 @@ function CommentMenu({ comment, postAuthorId }: CommentRowProps) {
   const isOwn = comment.authorId === session.userId;
 
   return (
-    <>
-      <IconButton
-        icon="more"
-        variant="plain"
-        label={t("comments.options")}
-        isDisabled={deletion.isPending}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={[
-          !isOwn && {
-            label: t("common:actions.report"),
-            icon: "report",
-            onPress: () =>
-              navigation.navigate("Report", {
-                targetType: "comment",
-                targetId: comment.id,
-                postId: comment.postId,
-              }),
+    <OptionsMenu
+      label={t("comments.options")}
+      variant="plain"
+      isDisabled={deletion.isPending}
+      actions={[
+        !isOwn && {
+          label: t("common:actions.report"),
+          icon: "report",
+          onPress: () =>
+            navigation.navigate("Report", {
+              targetType: "comment",
+              targetId: comment.id,
+              postId: comment.postId,
+            }),
+        },
+      ]}
+      destructiveAction={
+        (isOwn || postAuthorId === session.userId) && {
+          label: t("comments.delete"),
+          icon: "delete",
+          confirmation: {
+            title: t("comments.deleteTitle"),
+            message: t("comments.deleteMessage"),
+            confirmLabel: t("common:actions.delete"),
+            onConfirm: deletion.run,
           },
-          (isOwn || postAuthorId === session.userId) && {
-            label: t("comments.delete"),
-            icon: "delete",
-            isDestructive: true,
-            onPress: () => setIsConfirming(true),
-          },
-        ]}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={t("comments.deleteTitle")}
-        message={t("comments.deleteMessage")}
-        confirmLabel={t("common:actions.delete")}
-        onConfirm={deletion.run}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+        }
+      }
+    />
   );
 }
