@@ -1,4 +1,6 @@
-import { waitFor } from "@testing-library/react-native";
+import { fireEvent, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
+import { getCacheName } from "@/services/media/downloadMedia";
 import { firestore } from "../../../functions/src/core/firebase";
 import { listVideoPlayers } from "../../../test/fakes/expoVideo";
 import { createTestBlock, createTestCampus } from "../../../test/support/factories";
@@ -41,6 +43,38 @@ describe("the list", () => {
 
     await app.press("New posts");
     expect(await app.findByText("Just arrived")).toBeVisible();
+  });
+
+  it("holds the posts that are newer than the cached ones at launch", async () => {
+    const { app, maya, priya, post } = await renderFeedWithPost();
+    app.unmount();
+    await createTestPost(priya, { text: "Posted overnight" });
+
+    const restartedApp = await renderApp(maya, { disk: app.disk });
+
+    await restartedApp.findByRole("button", { name: "New posts" });
+    expect(restartedApp.getByText(post.text)).toBeVisible();
+    expect(restartedApp.queryByText("Posted overnight")).not.toBeOnTheScreen();
+  });
+
+  it("shows the held posts on pull to refresh", async () => {
+    const { app, priya } = await renderFeedWithPost();
+    await createTestPost(priya, { text: "Just arrived" });
+    await app.findByRole("button", { name: "New posts" });
+
+    fireEvent(app.UNSAFE_getByType(RefreshControl), "refresh");
+
+    expect(await app.findByText("Just arrived")).toBeVisible();
+  });
+
+  it("ends pull to refresh when the server has answered", async () => {
+    const { app } = await renderFeedWithPost();
+    const getRefreshControl = () => app.UNSAFE_getByType(RefreshControl);
+
+    fireEvent(getRefreshControl(), "refresh");
+
+    expect(getRefreshControl().props.refreshing).toBe(true);
+    await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
   });
 
   it("drops a post on screen when its author blocks the reader", async () => {
@@ -149,6 +183,21 @@ describe("videos", () => {
     await waitFor(() => expect(listPlayingVideos()).toMatchObject([{ muted: true }]));
     return app;
   }
+
+  it("downloads the next video while the first one plays", async () => {
+    const { maya, tomas } = await createTestCampus();
+    const nextVideo = await uploadTestVideo(tomas);
+    await createTestPost(tomas, { media: [nextVideo] });
+    await createTestPost(tomas, { media: [await uploadTestVideo(tomas)] });
+
+    const app = await renderApp(maya);
+
+    const { cacheDirectory } = app.services.media;
+    await waitFor(async () =>
+      expect(await cacheDirectory.findFile(getCacheName(nextVideo, "full"))).toBeTruthy(),
+    );
+    expect(listVideoPlayers()).toHaveLength(1);
+  });
 
   it("stops the one muted video when the tab is left", async () => {
     const app = await renderFeedWithVideos();

@@ -1,13 +1,13 @@
 import { useMemo, useState } from "react";
 import type { Post } from "@domain/feed/post";
-import type { EntryListState } from "@/services/entries/entryListTypes";
 
 /**
  * Keeps other users' new posts out of the list until `showNewPosts`, so that it never jumps under
- * the reader. Whatever a load or a refresh brings is shown at once.
+ * the reader. That includes the posts that are newer than the cached ones at launch. A refresh, or a
+ * list that would otherwise be empty, shows them at once.
  */
 export function useHeldBackPosts(
-  { items: posts, isCurrent }: EntryListState<Post>,
+  { items: posts, isRefreshing }: { items: Post[] | undefined; isRefreshing: boolean },
   userId: string,
 ) {
   const [newestShownTime, setNewestShownTime] = useState<number | null>(null);
@@ -21,7 +21,7 @@ export function useHeldBackPosts(
     [posts, userId, newestShownTime],
   );
 
-  const canHoldBack = isCurrent && Boolean(shownPosts?.length);
+  const canHoldBack = !isRefreshing && Boolean(shownPosts?.length);
   if (canHoldBack && newestShownTime === null) setNewestShownTime(newestTime);
   if (!canHoldBack && newestShownTime !== null) setNewestShownTime(null);
 
