@@ -120,3 +120,56 @@ it("keeps a post whose upload failed, and publishes it on Retry", async () => {
 
   expect(await waitForPosts(user, 1)).toMatchObject([{ mediaType: "photo" }]);
 });
+
+describe("a cancelled upload", () => {
+  /** Posts two photos, and cancels while the first part is uploading. That part then completes. */
+  async function cancelUpload() {
+    let resumeUploads = () => {};
+    const resumed = new Promise<void>((resolve) => (resumeUploads = resolve));
+    const { app, user } = await openComposer((services) => {
+      const { media } = pickTwoPhotos(services);
+      const upload: typeof media.store.upload = (...args) =>
+        resumed.then(() => media.store.upload(...args));
+      return { media: { ...media, store: { ...media.store, upload } } };
+    });
+    await app.type("Post text", "Second thoughts");
+    await app.press("Choose photos or a video");
+    await app.findByLabelText("Remove photo 2");
+    await app.press("Post");
+    await app.press("Cancel upload");
+    resumeUploads();
+    await app.findByText("Upload cancelled. We kept your post.");
+    return { app, user };
+  }
+
+  it("is published on Retry", async () => {
+    const { app, user } = await cancelUpload();
+
+    await app.press("Retry");
+
+    expect(await waitForPosts(user, 1)).toMatchObject([{ text: "Second thoughts" }]);
+  });
+
+  it("returns to the Composer on Edit, and only the edited post is published", async () => {
+    const { app, user } = await cancelUpload();
+
+    await app.press("Edit");
+    await app.findByDisplayValue("Second thoughts");
+    await app.type("Post text", "Third thoughts");
+    await app.press("Post");
+
+    await app.findByLabelText("Photo 1 of 2");
+    expect(await waitForPosts(user, 1)).toMatchObject([{ text: "Third thoughts" }]);
+  });
+
+  it("offers no Edit while the Composer holds another draft", async () => {
+    const { app } = await cancelUpload();
+
+    await app.press("New post");
+    await app.type("Post text", "Another draft");
+    await app.press("Close");
+
+    await app.findByRole("button", { name: "Retry" });
+    expect(app.queryByRole("button", { name: "Edit" })).not.toBeOnTheScreen();
+  });
+});

@@ -2,12 +2,14 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { MAX_PHOTO_COUNT, postTextSchema } from "@domain/feed/post";
 import { audienceSchema, type Audience } from "@domain/schemas";
-import { queuePost } from "@/features/feed/postChannel";
+import { getPostChannel, queuePost, type PendingPost } from "@/features/feed/postChannel";
+import { abandonUpload } from "@/services/media/abandonUpload";
 import {
   discardStagedMedia,
   stagedMediaSchema,
   type StagedMedia,
 } from "@/services/media/stagedMedia";
+import type { QueueItem } from "@/services/queue/queueTypes";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
 
 const CACHE_KEY = "postDraft";
@@ -58,14 +60,15 @@ export async function addDraftMedia(session: Session, pickedMedia: StagedMedia[]
 export function removeDraftMedia(session: Session, staged: StagedMedia): Promise<void> {
   const store = getDraftStore(session);
   store.setState({ media: store.getState().media.filter(({ id }) => id !== staged.id) });
-  return discardStagedMedia(session, staged);
+  // Media that came back through `moveToDraft` may be partly uploaded.
+  return abandonUpload(session, staged);
 }
 
 export async function discardDraft(session: Session): Promise<void> {
   const store = getDraftStore(session);
   const { media } = store.getState();
   store.setState({ text: "", media: [] });
-  await Promise.all(media.map((staged) => discardStagedMedia(session, staged)));
+  await Promise.all(media.map((staged) => abandonUpload(session, staged)));
 }
 
 /** Hands the draft to the write queue and empties it. Each photo of a story becomes its own story. */
@@ -80,4 +83,11 @@ export async function submitDraft(session: Session, audience: Audience): Promise
     ),
   );
   store.setState(EMPTY_DRAFT);
+}
+
+/** Takes a post that is not being sent out of the write queue. It replaces the draft, which must be empty. */
+export function moveToDraft(session: Session, { id, payload }: QueueItem<PendingPost>) {
+  const { text, media, audience, isStory } = payload;
+  getDraftStore(session).setState({ text, media, audience, isStory });
+  return getPostChannel(session).remove(id);
 }

@@ -1,7 +1,5 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import type { EntryListState } from "@/services/entries/entryListTypes";
 
 interface ListPlaceholderProps {
@@ -11,19 +9,8 @@ interface ListPlaceholderProps {
   children: ReactNode;
 }
 
-/** What a list without rows shows. After a failure it leaves the screen to the failure's notice. */
+/** What a list without rows shows. */
 export function ListPlaceholder({ state, skeleton, children }: ListPlaceholderProps) {
-  const { t } = useTranslation("feed");
-  const isOnline = useIsOnline();
   if (state.items) return children;
-  if (state.failureReason !== null) return null;
-  if (isOnline) return skeleton;
-  return (
-    <EmptyState
-      icon="offline"
-      accent="blue"
-      title={t("list.offlineTitle")}
-      message={t("list.offlineMessage")}
-    />
-  );
+  return <LoadingPlaceholder failureReason={state.failureReason} skeleton={skeleton} />;
 }

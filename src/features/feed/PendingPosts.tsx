@@ -1,37 +1,45 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { getMediaFailureTexts } from "@/components/media/mediaFailureTexts";
 import { StagedMediaPreview } from "@/components/media/StagedMediaPreview";
-import { Button } from "@/components/ui/Button";
 import { ColorBlock } from "@/components/ui/ColorBlock";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useSession } from "@/hooks/contexts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { describeFailure } from "@/locales/describeFailure";
-import type { QueueItem } from "@/services/queue/queueTypes";
+import { CANCELLED_REASON, type QueueItem } from "@/services/queue/queueTypes";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
-import { discardPendingPost, getPostChannel, type PendingPost } from "./postChannel";
+import { PendingPostActions } from "./PendingPostActions";
+import { getPostChannel, isUploadCancellable, type PendingPost } from "./postChannel";
 
-/** The user's posts and stories that are uploading, waiting for a connection, or failed. */
+/** The user's posts and stories that are uploading, waiting for a connection, cancelled or failed. */
 export function PendingPosts() {
   const items = useStore(getPostChannel(useSession()).store, (state) => state.items);
   return items.map((item) => <PendingPostCard key={item.id} item={item} />);
 }
 
+function getPhase({ status, reason }: QueueItem<PendingPost>, isOnline: boolean) {
+  if (status === "failed") return reason === CANCELLED_REASON ? "cancelled" : "failed";
+  return isOnline ? "sending" : "waiting";
+}
+
 function PendingPostCard({ item }: { item: QueueItem<PendingPost> }) {
   const { t } = useTranslation("feed");
   const styles = useStyles();
-  const isOnline = useIsOnline();
+  const channel = getPostChannel(useSession());
   const { text, media, isStory } = item.payload;
-  const hasFailed = item.status === "failed";
-  const phase = hasFailed ? "failed" : isOnline ? "sending" : "waiting";
+  const phase = getPhase(item, useIsOnline());
+  const hasFailed = phase === "failed";
+  // A write that has started may still land, also after the connection was lost.
+  const isBeingSent = phase === "sending" || item.progress !== null;
   const percentage = Math.round((item.progress ?? 0) * 100);
   const status = t(`pending.${isStory ? "story" : "post"}.${phase}`);
+  useAnnouncement(status);
 
   return (
     <View style={styles.card}>
@@ -53,6 +61,14 @@ function PendingPostCard({ item }: { item: QueueItem<PendingPost> }) {
             </Text>
           )}
         </View>
+        {isBeingSent && isUploadCancellable(item) && (
+          <IconButton
+            icon="close"
+            variant="muted"
+            label={t("pending.cancel")}
+            onPress={() => channel.cancel(item.id)}
+          />
+        )}
       </View>
       {hasFailed && (
         <Text variant="caption" tone="onSurfaceCaption">
@@ -72,41 +88,7 @@ function PendingPostCard({ item }: { item: QueueItem<PendingPost> }) {
           <View style={[styles.progress, { width: `${percentage}%` }]} />
         </View>
       )}
-      {/* A write that has started may still land, so it cannot be discarded. */}
-      {phase !== "sending" && item.progress === null && <PendingPostActions item={item} />}
-    </View>
-  );
-}
-
-function PendingPostActions({ item }: { item: QueueItem<PendingPost> }) {
-  const { t } = useTranslation(["feed", "common"]);
-  const styles = useStyles();
-  const session = useSession();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <View style={styles.actions}>
-      <Button
-        size="small"
-        variant="muted"
-        label={t("common:discard.confirm")}
-        onPress={() => setIsConfirming(true)}
-      />
-      {item.status === "failed" && (
-        <Button
-          size="small"
-          icon="retry"
-          label={t("common:actions.retry")}
-          onPress={() => getPostChannel(session).retry(item.id)}
-        />
-      )}
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={t("draft.discardTitle")}
-        message={t("draft.discardMessage")}
-        confirmLabel={t("common:discard.confirm")}
-        onConfirm={() => void discardPendingPost(session, item)}
-        onClose={() => setIsConfirming(false)}
-      />
+      {!isBeingSent && <PendingPostActions item={item} />}
     </View>
   );
 }
@@ -131,5 +113,4 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1, gap: spacing.xxs },
   track: { height: 6, borderRadius: radii.full, backgroundColor: colors.surfaceVariant },
   progress: { height: 6, minWidth: 6, borderRadius: radii.full, backgroundColor: colors.link },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Post } from "@domain/feed/post";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
@@ -23,7 +24,9 @@ export function PostLoader({ postId, children }: PostLoaderProps) {
       <Header title={t("post.title")} />
       <OfflineNotice />
       <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
-      {post === undefined && failureReason === null && <PostsSkeleton />}
+      {post === undefined && (
+        <LoadingPlaceholder failureReason={failureReason} skeleton={<PostsSkeleton />} />
+      )}
       {post === null && (
         <EmptyState
           icon="notFound"

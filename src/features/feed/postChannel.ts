@@ -5,10 +5,12 @@ import { mediaReferenceSchema } from "@domain/media/mediaReference";
 import { audienceSchema } from "@domain/schemas";
 import { createId } from "@/services/crypto/createId";
 import { createDocumentOnce } from "@/services/firebase/createDocumentOnce";
+import { abandonUpload } from "@/services/media/abandonUpload";
 import { discardStagedMedia, stagedMediaSchema } from "@/services/media/stagedMedia";
-import { removeUploadedMedia, uploadMedia } from "@/services/media/uploadMedia";
+import { uploadMedia } from "@/services/media/uploadMedia";
 import type { QueueItem, SendContext } from "@/services/queue/queueTypes";
 import { defineSessionSingleton, type Session } from "@/services/session/session";
+import { throwIfAborted } from "@/services/throwIfAborted";
 import { getFeedList } from "./postLists";
 
 const pendingPostSchema = z.object({
@@ -24,22 +26,21 @@ export type PendingPost = z.infer<typeof pendingPostSchema>;
 async function uploadRemainingMedia(
   session: Session,
   payload: PendingPost,
-  { reportProgress, savePayload }: SendContext<PendingPost>,
+  { reportProgress, savePayload, signal }: SendContext<PendingPost>,
 ) {
   let { uploaded } = payload;
   for (const staged of payload.media.slice(uploaded.length)) {
     const uploadedCount = uploaded.length;
-    const reference = await uploadMedia(session, staged, (fraction) =>
-      reportProgress((uploadedCount + fraction) / payload.media.length),
+    const reference = await uploadMedia(
+      session,
+      staged,
+      (fraction) => reportProgress((uploadedCount + fraction) / payload.media.length),
+      signal,
     );
     uploaded = [...uploaded, reference];
     await savePayload({ ...payload, uploaded });
   }
   return uploaded;
-}
-
-async function discardStagedFiles(session: Session, { media }: PendingPost): Promise<void> {
-  await Promise.all(media.map((staged) => discardStagedMedia(session, staged)));
 }
 
 export const getPostChannel = defineSessionSingleton((session) =>
@@ -49,12 +50,13 @@ export const getPostChannel = defineSessionSingleton((session) =>
     async send({ id, payload }, context) {
       context.reportProgress(0);
       const media = await uploadRemainingMedia(session, payload, context);
+      throwIfAborted(context.signal);
       const fields = createPostFields(session, { ...payload, media });
       await createDocumentOnce(doc(session.firestore, "posts", id), {
         ...fields,
         createdAt: serverTimestamp(),
       });
-      await discardStagedFiles(session, payload);
+      await Promise.all(payload.media.map((staged) => discardStagedMedia(session, staged)));
 
       const post = { ...fields, id, createdAt: Date.now(), likesCountedAt: 0 };
       if (!post.isStory) getFeedList(session).insertItem(post, post.createdAt);
@@ -72,12 +74,15 @@ export function queuePost(session: Session, content: Omit<PendingPost, "uploaded
   });
 }
 
+/** Once every file is uploaded the document is written, and that write cannot be taken back. */
+export function isUploadCancellable({ status, payload }: QueueItem<PendingPost>): boolean {
+  return status === "pending" && payload.uploaded.length < payload.media.length;
+}
+
 /** Drops a post that is not being sent, with its files on the device and in the media store. */
 export async function discardPendingPost(session: Session, item: QueueItem<PendingPost>) {
   await getPostChannel(session).remove(item.id);
-  await discardStagedFiles(session, item.payload);
-  // Offline this fails, which only leaves ciphertext whose key no longer exists.
-  await Promise.allSettled(
-    item.payload.uploaded.map((reference) => removeUploadedMedia(session, reference)),
+  await Promise.all(
+    item.payload.media.map((staged) => abandonUpload(session, staged, item.orderKey)),
   );
 }

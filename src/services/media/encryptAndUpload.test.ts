@@ -155,3 +155,15 @@ describe("failures that no retry can fix", () => {
     });
   });
 });
+
+it("uploads no further part once the signal is aborted", async () => {
+  const context = createContext();
+  const staged = await stageMedia(context, createPickedVideo());
+  const controller = new AbortController();
+  const abortAfterFirstPart = () => context.objects.size === 1 && controller.abort();
+
+  const upload = encryptAndUpload(context, staged, abortAfterFirstPart, controller.signal);
+
+  await expect(upload).rejects.toThrow("aborted");
+  expect(context.objects.size).toBe(1);
+});

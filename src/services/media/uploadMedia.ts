@@ -13,8 +13,9 @@ export async function uploadMedia(
   session: Session,
   staged: StagedMedia,
   onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<MediaReference> {
-  const reference = await encryptAndUpload(session, staged, onProgress);
+  const reference = await encryptAndUpload(session, staged, onProgress, signal);
   // This only spares the sender a download, so a full disk must not fail the upload.
   await Promise.allSettled(
     listRenditions(staged).map((rendition) =>
