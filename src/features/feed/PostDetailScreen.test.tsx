@@ -3,6 +3,7 @@ import { firestore } from "../../../functions/src/core/firebase";
 import { createTestCampus, suspendTestUser } from "../../../test/support/factories";
 import { createTestComment, createTestPost } from "../../../test/support/feedFactories";
 import { renderApp } from "../../../test/support/renderApp";
+import { renderAppAt } from "../../../test/support/renderAppAt";
 
 /** Opens a post by Maya, with one comment by Tomás, as `viewerName`. */
 async function openCommentedPost(viewerName: "maya" | "priya") {
@@ -87,4 +88,20 @@ it("says that the post is unavailable once it is hidden", async () => {
   await firestore.doc(`posts/${post.id}`).update({ hidden: true });
 
   expect(await app.findByText("This post isn't available")).toBeVisible();
+});
+
+it("says that the post is unavailable for a link with a malformed id", async () => {
+  const { maya } = await createTestCampus();
+
+  const app = await renderAppAt("posts/a%2Fb", maya);
+
+  expect(await app.findByText("This post isn't available")).toBeVisible();
+});
+
+it("waits for a connection when a post that is not cached is opened offline", async () => {
+  const { maya } = await createTestCampus();
+
+  const app = await renderAppAt("posts/unseen", maya, { isOnline: false });
+
+  expect(await app.findByText("Waiting for a connection")).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Plan } from "@domain/plans/plan";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
@@ -28,7 +29,9 @@ export function PlanLoader({ planId, children }: PlanLoaderProps) {
       <Header />
       <OfflineNotice />
       <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
-      {plan === undefined && failureReason === null && <PlansSkeleton />}
+      {plan === undefined && (
+        <LoadingPlaceholder failureReason={failureReason} skeleton={<PlansSkeleton />} />
+      )}
       {plan === null && (
         <EmptyState
           icon="notFound"

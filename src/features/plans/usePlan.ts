@@ -1,16 +1,12 @@
 import type { Plan } from "@domain/plans/plan";
-import { idSchema } from "@domain/schemas";
 import { useSession } from "@/hooks/contexts";
 import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
 import { getRemotePlan } from "./planDocuments";
 
-/** Stands in for a malformed id from a link, which Firestore would throw on. The rules deny it. */
-const INVALID_PLAN_ID = "~";
-
 /** `plan` is undefined while it loads, and null when it is missing or the user may not see it. */
 export function usePlan(planId: string) {
-  const remotePlan = getRemotePlan(useSession(), idSchema.catch(INVALID_PLAN_ID).parse(planId));
+  const remotePlan = getRemotePlan(useSession(), planId);
   const { value, failureReason } = useRemoteValue(remotePlan);
   const blockedUserIds = useBlockedUserIds();
   const plan: Plan | null | undefined = value && blockedUserIds.has(value.hostId) ? null : value;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { ALL_TIME_PERIOD } from "@domain/tokens/ranking";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FailureNotice } from "@/components/ui/Notice";
@@ -21,7 +22,9 @@ export function RankingList({ period }: { period: string }) {
   return (
     <>
       <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
-      {scores === undefined && failureReason === null && <RankingSkeleton />}
+      {scores === undefined && (
+        <LoadingPlaceholder failureReason={failureReason} skeleton={<RankingSkeleton />} />
+      )}
       {scores?.length === 0 && (
         <EmptyState
           icon="ranking"

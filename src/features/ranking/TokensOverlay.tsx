@@ -4,6 +4,7 @@ import Animated, { FadeOut, ZoomIn } from "react-native-reanimated";
 import { Icon } from "@/components/ui/Icon";
 import { useTabBarInset } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { accents } from "@/styles/colors";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
@@ -16,15 +17,17 @@ export function TokensOverlay() {
   const styles = useStyles();
   const bottom = useTabBarInset();
   const earnedCount = useEarnedTokens();
+  const message = earnedCount > 0 ? t("earned", { count: earnedCount }) : undefined;
+  useAnnouncement(message);
   useDailyOpen();
 
   return (
     <View aria-live="polite" style={[styles.overlay, { bottom }]}>
-      {earnedCount > 0 && (
+      {message !== undefined && (
         <Animated.View entering={ZoomIn.springify()} exiting={FadeOut} style={styles.pill}>
           <Icon name="tokens" size="large" tone="ink" />
           <Text variant="subtitle" tone="ink">
-            {t("earned", { count: earnedCount })}
+            {message}
           </Text>
         </Animated.View>
       )}

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import type { Plan } from "@domain/plans/plan";
 import type { Coordinates } from "@domain/schemas";
 import { MINUTE_MS } from "@domain/time";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { FailureNotice } from "@/components/ui/Notice";
 import { useTabBarInset } from "@/components/ui/Screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
@@ -60,8 +61,10 @@ export function PlanList({ filter, position, onClearFilter, onRefresh }: PlanLis
   const isLoadingMore = hasMore && isOnline && failureReason === null;
 
   function renderEmptyState() {
-    if (failureReason !== null || queuedPlans.length > 0) return null;
-    if (plans === undefined || isLoadingMore) return <PlansSkeleton />;
+    if (queuedPlans.length > 0) return null;
+    if (plans === undefined || isLoadingMore || failureReason !== null) {
+      return <LoadingPlaceholder failureReason={failureReason} skeleton={<PlansSkeleton />} />;
+    }
     return <PlansEmptyState filter={filter} onClearFilter={onClearFilter} />;
   }
 
