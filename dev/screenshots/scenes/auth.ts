@@ -53,8 +53,8 @@ async function playOnboarding(context: SceneContext): Promise<void> {
   }
   await capture("location");
   await press(t("auth:onboarding.location.allow"));
-  await waitForText(t("auth:onboarding.location.refused"));
-  await capture("location-refused");
+  await waitForText(t("auth:onboarding.location.denied"));
+  await capture("location-denied");
 }
 
 export const scenes: Scene[] = [

@@ -1,6 +1,7 @@
 import { firestore } from "../../../functions/src/core/firebase";
 import { deleteMatchingDocuments } from "../../../functions/src/core/deleteMatchingDocuments";
 import type { Scene } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 export const scenes: Scene[] = [
   {
@@ -23,39 +24,66 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: "moderation-offline",
+    name: "moderation-failure",
     login: "ruth",
     path: "/profile",
-    async play({ capture, press, setOnline, waitForText, t }) {
+    async play({ capture, page, press, waitForText, t }) {
       await waitForText("Student Services");
       await capture("profile");
-      await setOnline(false);
+      await failListeners(page, "moderationActions");
+      await press(t("moderation:queue.title"));
+      await press(t("moderation:queue.history"));
+      await waitForText(t("actions.retry"));
+      await capture("error");
+    },
+  },
+  {
+    name: "moderation-uncached",
+    login: "ruth",
+    path: "/profile",
+    async play({ capture, page, press, setOnline, waitForText, t }) {
+      await waitForText(t("moderation:queue.title"));
+      await holdListeners(page, /reportEvidence/);
       await press(t("moderation:queue.title"));
       await capture("loading");
+      await setOnline(false);
+      await capture("offline");
     },
   },
   {
     name: "moderation-empty",
     login: "marcus",
     path: "/moderation",
-    async play({ capture, waitForText, t }) {
+    async play({ capture, press, waitForText, t }) {
       await waitForText(t("moderation:queue.forbidden.title"));
       await capture("forbidden");
       const account = firestore.doc("accounts/marcus");
       await account.update({ role: "moderator" });
-      await waitForText(t("moderation:queue.empty.title"));
-      await capture("clear").finally(() => account.update({ role: "member" }));
+      try {
+        await waitForText(t("moderation:queue.empty.title"));
+        await capture("clear");
+        await press(t("moderation:queue.history"));
+        await waitForText(t("moderation:history.empty.title"));
+        await capture("history");
+      } finally {
+        await account.update({ role: "member" });
+      }
     },
   },
   {
     name: "report",
     login: "elena",
     path: "/people/marcus",
-    async play({ capture, press, waitForText, t }) {
+    async play({ capture, press, setOnline, waitForText, t }) {
       await press(t("actions.more"));
       await press(t("actions.report"));
       await press(new RegExp(`^${t("moderation:reasons.harassment.title")}`));
       await capture("form");
+      await setOnline(false);
+      await press(t("moderation:report.submit"));
+      await waitForText(t("failures.offline"));
+      await capture("offline");
+      await setOnline(true);
       await press(t("moderation:report.submit"));
       await waitForText(t("moderation:report.sent.title"));
       await capture("sent");

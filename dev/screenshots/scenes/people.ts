@@ -1,7 +1,6 @@
-import { Timestamp } from "firebase-admin/firestore";
-import { DAY_MS } from "@domain/time";
-import { firestore } from "../../../functions/src/core/firebase";
+import { playWhileSuspended } from "../playWhileSuspended";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 export const scenes: Scene[] = [
   {
@@ -22,7 +21,10 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await press(t("actions.save"));
       await waitForText(t("people:edit.notHttps"));
+      await page.getByText(t("people:edit.notHttps")).scrollIntoViewIfNeeded();
       await capture("edit-invalid");
+      await press(t("actions.back"));
+      await capture("edit-discard");
     },
   },
   {
@@ -32,12 +34,13 @@ export const scenes: Scene[] = [
     async play({ capture, press, waitForText, t }) {
       await waitForText(t("feed:grid.emptyTitle"));
       await capture("empty");
-      const account = firestore.doc("accounts/finn");
-      const suspendedUntil = Timestamp.fromMillis(Date.now() + 7 * DAY_MS);
-      await account.update({ status: "suspended", suspendedUntil, suspensionReason: "spam" });
-      await capture("suspended").finally(() =>
-        account.update({ status: "active", suspendedUntil: null, suspensionReason: null }),
-      );
+      await playWhileSuspended("finn", async () => {
+        await waitForText(t("moderation:suspension.reasons.spam"));
+        await capture("suspended");
+        await press(t("people:profile.edit"));
+        await capture("edit-suspended");
+        await press(t("actions.back"));
+      });
       await press(new RegExp(`^${t("people:profile.stats.friends")}:`));
       await waitForText(t("people:friends.empty.title"));
       await capture("friends");
@@ -65,6 +68,9 @@ export const scenes: Scene[] = [
       await field.fill("n");
       await waitForText("Noah Williams");
       await capture("search-results");
+      await field.fill("xyz");
+      await waitForText(t("people:search.noMatch.title"));
+      await capture("search-empty");
       await page.route("**/searchUsers", (route) => route.abort());
       await field.fill("ort");
       await waitForText(t("actions.retry"));
@@ -72,6 +78,28 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await field.fill("orte");
       await capture("search-offline");
+    },
+  },
+  {
+    name: "friends-error",
+    login: "maya",
+    path: "/friends",
+    prepare: (page) => failListeners(page, "friendships"),
+    async play({ capture, waitForText, t }) {
+      await waitForText(t("actions.retry"));
+      await capture("list");
+    },
+  },
+  {
+    name: "friends-uncached",
+    login: "maya",
+    path: "/friends",
+    prepare: (page) => holdListeners(page, /friendships/),
+    async play({ capture, setOnline, waitForText, t }) {
+      await waitForText(t("people:friends.title"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
     },
   },
   {
@@ -112,7 +140,7 @@ export const scenes: Scene[] = [
     name: "profile-offline",
     login: "maya",
     path: "/friends",
-    async play({ capture, page, press, setOnline, waitForText, t }) {
+    async play({ capture, press, setOnline, waitForText }) {
       await waitForText("Zara Ahmed");
       await setOnline(false);
       await capture("friends");
@@ -124,12 +152,11 @@ export const scenes: Scene[] = [
     name: "profile-loading",
     login: "finn",
     path: "/search",
-    async play({ capture, page, waitForText, t }) {
+    async play({ capture, page, press, waitForText, t }) {
       await waitForText(t("people:search.prompt.title"));
       await page.route(FIRESTORE_LISTEN_URL, () => {});
       await page.getByLabel(t("people:search.label")).fill("hana");
-      // The row has no name, since its user never loads.
-      await page.getByRole("button", { name: /^$/ }).last().click();
+      await press(t("loading"));
       await capture("skeleton");
     },
   },

@@ -1,7 +1,10 @@
+import { playWhileSuspended } from "../playWhileSuspended";
 import type { Scene } from "../scene";
 import { linkSceneDevices } from "../sceneDevices";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 const FIRESTORE_REQUESTS = "**/google.firestore.v1.Firestore/**";
+const FIRESTORE_WRITE_URL = /Firestore\/Write/;
 
 export const scenes: Scene[] = [
   {
@@ -35,6 +38,54 @@ export const scenes: Scene[] = [
       await capture("offline");
       await pressRow(t("settings:signOut.action"));
       await capture("sign-out");
+    },
+  },
+  {
+    name: "settings-failures",
+    login: "finn",
+    path: "/settings",
+    async play({ page, t, capture, press, waitForText }) {
+      const pressRow = (title: string) => press(new RegExp(title));
+      await waitForText(t("settings:messagePolicy.title"));
+      await playWhileSuspended("finn", async () => {
+        await waitForText(t("moderation:suspension.reasons.spam"));
+        await capture("suspended");
+        await pressRow(t("settings:deletion.title"));
+        await waitForText(t("settings:deletion.suspensionStays"));
+        await capture("deletion-suspended");
+        await press(t("actions.back"));
+      });
+
+      // The rules deny the value that this request carries instead.
+      await page.route(FIRESTORE_WRITE_URL, (route) =>
+        route.fallback({ postData: route.request().postData()?.replaceAll("private", "invalid") }),
+      );
+      await pressRow(t("settings:profileVisibility.title"));
+      await pressRow(t("settings:profileVisibility.options.private.caption"));
+      await waitForText(t("settings:saveFailed"));
+      await capture("save");
+
+      await failListeners(page, "devices");
+      await pressRow(t("settings:devices.title"));
+      await waitForText(t("failures.forbidden"));
+      await capture("devices");
+    },
+  },
+  {
+    name: "settings-uncached",
+    login: "finn",
+    path: "/settings",
+    prepare: (page) => holdListeners(page, /users/),
+    async play({ t, capture, press, setOnline, waitForText }) {
+      await waitForText(t("settings:data.title"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+      await press(t("actions.back"));
+      await press(t("tabs.Profile"));
+      await capture("profile-offline");
+      await setOnline(true);
+      await capture("profile-loading");
     },
   },
   {

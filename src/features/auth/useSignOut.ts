@@ -5,6 +5,7 @@ import { useToast } from "@/components/ui/Toast";
 import { useSession, useSessionController } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
 import { callFunction } from "@/services/firebase/callFunction";
+import { saveUnrevokedDeviceId } from "@/services/session/unrevokedDevice";
 import { runOwnRevocation } from "./ownRevocation";
 
 const REVOKE_TIMEOUT_MS = 15 * SECOND_MS;
@@ -24,6 +25,8 @@ export function useSignOut() {
         callFunction(services.firebase, revokeDeviceContract, { deviceId }, options),
       );
     } catch {
+      // A failure of the secure store must not stop the sign-out.
+      await saveUnrevokedDeviceId(services, session).catch(() => {});
       showToast(t("signedOutOffline"));
     }
     await controller.endSession();

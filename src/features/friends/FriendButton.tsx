@@ -13,9 +13,11 @@ export function FriendButton({ user, style }: { user: User; style?: StyleProp<Vi
   const { status, isPending, sendRequest, acceptRequest, removeFriendship } = useFriendship(
     user.id,
   );
-  const [isAsking, setIsAsking] = useState(false);
-  const openQuestion = () => setIsAsking(true);
-  const closeQuestion = () => setIsAsking(false);
+  // The other user can change the status while its sheet or dialog is open, which closes it.
+  const [pressedStatus, setPressedStatus] = useState<typeof status | null>(null);
+  if (pressedStatus !== null && pressedStatus !== status) setPressedStatus(null);
+  const openConfirmation = () => setPressedStatus(status);
+  const closeConfirmation = () => setPressedStatus(null);
   const buttons = {
     none: { label: t("friends.add"), icon: "addFriend", variant: "lime", onPress: sendRequest },
     incoming: {
@@ -28,13 +30,13 @@ export function FriendButton({ user, style }: { user: User; style?: StyleProp<Vi
       label: t("friends.requested"),
       icon: "pending",
       variant: "muted",
-      onPress: openQuestion,
+      onPress: openConfirmation,
     },
     friends: {
       label: t("friends.isFriend"),
       icon: "isFriend",
       variant: "muted",
-      onPress: openQuestion,
+      onPress: openConfirmation,
     },
   } as const;
 
@@ -42,17 +44,17 @@ export function FriendButton({ user, style }: { user: User; style?: StyleProp<Vi
     <>
       <Button {...buttons[status]} size="small" isLoading={isPending} style={style} />
       <ActionSheet
-        isOpen={isAsking && status === "outgoing"}
-        onClose={closeQuestion}
+        isOpen={pressedStatus === "outgoing"}
+        onClose={closeConfirmation}
         actions={[{ label: t("friends.cancel"), icon: "removeFriend", onPress: removeFriendship }]}
       />
       <ConfirmDialog
-        isOpen={isAsking && status === "friends"}
+        isOpen={pressedStatus === "friends"}
         title={t("friends.unfriend.title", { name: user.displayName })}
         message={t("friends.unfriend.message")}
         confirmLabel={t("friends.unfriend.confirm")}
         onConfirm={removeFriendship}
-        onClose={closeQuestion}
+        onClose={closeConfirmation}
       />
     </>
   );

@@ -18,5 +18,13 @@ export function UnblockButton({ block }: { block: Block }) {
     },
     (reason) => showToast(describeFailure(reason)),
   );
-  return <Button label={t("blocks.unblock")} variant="muted" size="small" onPress={unblock.run} />;
+  return (
+    <Button
+      label={t("blocks.unblock")}
+      variant="muted"
+      size="small"
+      isLoading={unblock.isPending}
+      onPress={unblock.run}
+    />
+  );
 }

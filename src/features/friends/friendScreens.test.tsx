@@ -32,6 +32,14 @@ it.each([
   expect(await readFriendshipState(campus.maya, campus.tomas)).toBeUndefined();
 });
 
+it("says that an uncached list waits for a connection", async () => {
+  const { maya } = await createTestCampus();
+
+  const app = await renderAppAt("friends", maya, { isOnline: false });
+
+  expect(await app.findByText("Waiting for a connection")).toBeOnTheScreen();
+});
+
 it("opens the profile of a classmate who was found without accents", async () => {
   const { maya, tomas } = await createTestCampus();
   await syncSearchEntry(tomas.userId);

@@ -9,14 +9,14 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { useSession } from "@/hooks/contexts";
 import { useAccount, useIsSuspended } from "@/hooks/useAccount";
 import { useNow } from "@/hooks/useNow";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
-import { radii, spacing } from "@/styles/metrics";
+import { spacing } from "@/styles/metrics";
 import { DecisionHistory } from "./DecisionHistory";
 import { getRemoteEvidence, MAX_QUEUE_LENGTH } from "./moderationQueries";
+import { QueueSkeleton } from "./QueueSkeleton";
 import { ReportCard } from "./ReportCard";
 
 const VIEWS = ["open", "history"] as const;
@@ -87,15 +87,6 @@ function OpenReports() {
         />
       }
     />
-  );
-}
-
-function QueueSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={240} radius={radii.media} />
-      <SkeletonBlock height={240} radius={radii.media} />
-    </Skeleton>
   );
 }
 

@@ -39,7 +39,7 @@ export function ReportReceipt({ outcome, target }: ReportReceiptProps) {
 function BlockOffer({ userId }: { userId: string }) {
   const { t } = useTranslation("people");
   const user = useUser(userId);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   if (!user) return null;
   return (
     <>
@@ -48,9 +48,9 @@ function BlockOffer({ userId }: { userId: string }) {
         icon="block"
         variant="muted"
         size="small"
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      <BlockDialog user={user} isOpen={isAsking} onClose={() => setIsAsking(false)} />
+      <BlockDialog user={user} isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { Header } from "@/components/ui/Header";
 import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { FieldMessage } from "@/components/ui/TextField";
 import { useSession } from "@/hooks/contexts";
 import { useAction } from "@/hooks/useAction";
 import type { RootRoutes, ScreenProps } from "@/navigation/routes";
@@ -53,6 +54,8 @@ export function ReportScreen({ route }: ScreenProps<"Report">) {
       }
       footer={
         <>
+          {/* With large text the reasons can be scrolled out of view when Send is pressed. */}
+          <FieldMessage error={formState.errors.reason && t("report.reasonRequired")} />
           <FailureNotice
             reason={submit.failureReason}
             featureTexts={{ forbidden: t("common:failures.notFound") }}

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { Failure } from "@domain/failure";
 import { mediaReferenceSchema } from "@domain/media/mediaReference";
 import { DAY_MS } from "@domain/time";
 import { createTestCampus, suspendTestUser } from "../../../test/support/factories";
@@ -9,6 +10,7 @@ import {
 } from "../../../test/support/mediaFactories";
 import { readField } from "../../../test/support/peopleFactories";
 import { renderAppAt } from "../../../test/support/renderAppAt";
+import { waitUntil } from "../../../test/support/waitUntil";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 
@@ -60,6 +62,29 @@ it("uploads a new avatar", async () => {
   await app.findByText("Profile saved");
   const avatar = mediaReferenceSchema.parse(await readField(`users/${maya.userId}`, "avatar"));
   expect(await isMediaStored(avatar)).toBe(true);
+});
+
+it("removes the uploaded photo of a failed save when the changes are discarded", async () => {
+  const overrideServices = overridePicker(async () => [await createPickedPhoto()]);
+  const { app } = await openEditor({ overrideServices });
+  const { store } = app.services.media;
+  const { upload } = store;
+  const uploadSpy = jest
+    .spyOn(store, "upload")
+    .mockImplementationOnce(upload)
+    .mockRejectedValue(new Failure("offline", ""));
+  await app.press("Add a profile photo");
+  await app.press("Choose a photo");
+  await app.findByRole("button", { name: "Change profile photo" });
+  await app.press("Save");
+  await app.findByText(/Can't reach Quadside/);
+  const key = uploadSpy.mock.calls[0][1].replace("/thumbnail-0", "");
+  expect(await isMediaStored({ key })).toBe(true);
+
+  await app.press("Back");
+  await app.press("Discard");
+
+  await waitUntil(async () => expect(await isMediaStored({ key })).toBe(false));
 });
 
 it("keeps what was typed when saving fails offline", async () => {

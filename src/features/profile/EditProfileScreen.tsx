@@ -9,6 +9,7 @@ import {
   type User,
 } from "@domain/accounts/user";
 import { MAX_HEADLINE_LENGTH } from "@domain/profile/profileForm";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { MediaFailureNotice } from "@/components/media/MediaFailureNotice";
 import { SuspensionNotice } from "@/components/people/SuspensionNotice";
 import { Button } from "@/components/ui/Button";
@@ -40,11 +41,16 @@ export function EditProfileScreen() {
       <Header title={t("edit.title")} />
       <OfflineNotice />
       <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
-      <Skeleton>
-        <SkeletonBlock height={COVER_HEIGHT} radius={radii.media} />
-        <SkeletonBlock height={sizes.primaryButton} radius={radii.field} />
-        <SkeletonBlock height={sizes.primaryButton} radius={radii.field} />
-      </Skeleton>
+      <LoadingPlaceholder
+        failureReason={failureReason}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={COVER_HEIGHT} radius={radii.media} />
+            <SkeletonBlock height={sizes.primaryButton} radius={radii.field} />
+            <SkeletonBlock height={sizes.primaryButton} radius={radii.field} />
+          </Skeleton>
+        }
+      />
     </Screen>
   );
 }
@@ -61,7 +67,6 @@ function ProfileForm({ user, profile }: { user: User; profile: Profile }) {
         <>
           <Header title={t("edit.title")} />
           <OfflineNotice />
-          <SuspensionNotice />
         </>
       }
       footer={
@@ -76,6 +81,7 @@ function ProfileForm({ user, profile }: { user: User; profile: Profile }) {
         </>
       }
     >
+      <SuspensionNotice hasGutter={false} />
       <View>
         <PictureEditor
           kind="cover"

@@ -30,28 +30,25 @@ export function LinkFields({ control }: LinkFieldsProps) {
         </Text>
       </View>
       {fields.map(({ id }, index) => (
-        <View key={id} style={styles.row}>
-          <View style={styles.field}>
-            <FormField
-              control={control}
-              name={`links.${index}.url`}
-              label={t("edit.link", { number: index + 1 })}
-              errorTexts={{ notHttps: t("edit.notHttps") }}
-              placeholder="https://"
-              inputMode="url"
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          </View>
-          <View style={styles.removeButton}>
+        <FormField
+          key={id}
+          control={control}
+          name={`links.${index}.url`}
+          label={t("edit.link", { number: index + 1 })}
+          errorTexts={{ notHttps: t("edit.notHttps") }}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          trailing={
             <IconButton
               icon="delete"
               variant="muted"
               label={t("edit.removeLink", { number: index + 1 })}
               onPress={() => remove(index)}
             />
-          </View>
-        </View>
+          }
+        />
       ))}
       {fields.length < MAX_LINK_COUNT && (
         <Button
@@ -69,9 +66,5 @@ export function LinkFields({ control }: LinkFieldsProps) {
 
 const styles = StyleSheet.create({
   links: { gap: spacing.md },
-  row: { flexDirection: "row", gap: spacing.sm },
-  field: { flex: 1 },
-  // Level with the input, which sits below its label.
-  removeButton: { paddingTop: spacing.xl + spacing.xs },
   addButton: { alignSelf: "flex-start" },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Header } from "@/components/ui/Header";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
@@ -32,13 +33,18 @@ export function ProfileSkeleton({ leading, failureReason, onRetry }: ProfileSkel
       {leading === "back" && <Header />}
       <OfflineNotice />
       <FailureNotice reason={failureReason} onRetry={onRetry} hasGutter />
-      <Skeleton>
-        <SkeletonBlock height={120} radius={radii.media} />
-        <SkeletonBlock height={96} width={96} />
-        <SkeletonBlock height={28} width="55%" />
-        <SkeletonBlock height={14} width="80%" />
-        <SkeletonBlock height={68} radius={radii.row} />
-      </Skeleton>
+      <LoadingPlaceholder
+        failureReason={failureReason}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={120} radius={radii.media} />
+            <SkeletonBlock height={96} width={96} />
+            <SkeletonBlock height={28} width="55%" />
+            <SkeletonBlock height={14} width="80%" />
+            <SkeletonBlock height={68} radius={radii.row} />
+          </Skeleton>
+        }
+      />
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 
 const UNKNOWN_VALUE = "–";
+/** A label has a third of the width, which must hold its longest word. */
+const MAX_LABEL_SCALE = 1.5;
 
 interface ProfileStatsProps {
   userId: string;
@@ -53,7 +55,12 @@ function Stat({ value, label, onPress }: { value: string; label: string; onPress
       <Text variant="heading" align="center">
         {value}
       </Text>
-      <Text variant="caption" tone="onSurfaceCaption" align="center">
+      <Text
+        variant="caption"
+        tone="onSurfaceCaption"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {label}
       </Text>
     </Container>

@@ -42,6 +42,26 @@ it("sends a friend request", async () => {
   expect(await readFriendshipState(maya, sofia)).toBe("pending");
 });
 
+it("does not ask to unfriend when a request is accepted while its sheet is open", async () => {
+  const { maya, sofia, openProfile } = await createCampusWithSofia();
+  await createTestFriendRequest(maya, sofia);
+  const app = await openProfile();
+  await app.press("Requested");
+
+  await createTestFriendship(maya, sofia);
+
+  await app.findByRole("button", { name: "Friends", includeHiddenElements: true });
+  expect(app.queryByRole("button", { name: "Unfriend" })).toBeNull();
+});
+
+it("says that an uncached profile waits for a connection", async () => {
+  const { maya, sofia } = await createCampusWithSofia();
+
+  const app = await renderAppAt(`people/${sofia.userId}`, maya, { isOnline: false });
+
+  expect(await app.findByText("Waiting for a connection")).toBeOnTheScreen();
+});
+
 it("unlocks a friends-only profile when its request is accepted", async () => {
   const { maya, sofia, openProfile } = await createCampusWithSofia({
     profileVisibility: "friends",

@@ -1,6 +1,7 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { MediaReference } from "@domain/media/mediaReference";
 import { useSession } from "@/hooks/contexts";
+import { abandonUpload } from "@/services/media/abandonUpload";
 import { discardStagedMedia, type StagedMedia } from "@/services/media/stagedMedia";
 import { uploadMedia } from "@/services/media/uploadMedia";
 
@@ -15,6 +16,8 @@ export interface PictureDraft {
   replace(staged: StagedMedia | null): void;
   /** Resolves to the value to store. It can be repeated after a failure. */
   upload(): Promise<MediaReference | null>;
+  /** Reports that the last upload was not stored, so that discarding the picture removes it too. */
+  markSaveFailed(): void;
 }
 
 /** A picked file is discarded when another replaces it and when the calling component unmounts. */
@@ -23,9 +26,14 @@ export function usePictureDraft(storedPicture: MediaReference | null): PictureDr
   const [change, setChange] = useState<{ staged: StagedMedia | null } | null>(null);
   const staged = change?.staged ?? null;
   const reference = change ? null : storedPicture;
+  const unsavedPicture = useRef<StagedMedia | null>(null);
 
   useEffect(() => {
-    if (staged) return () => void discardStagedMedia(session, staged);
+    if (!staged) return;
+    return () => {
+      if (unsavedPicture.current === staged) void abandonUpload(session, staged);
+      else void discardStagedMedia(session, staged);
+    };
   }, [session, staged]);
 
   return {
@@ -33,6 +41,12 @@ export function usePictureDraft(storedPicture: MediaReference | null): PictureDr
     staged,
     isChanged: change !== null,
     replace: (replacement) => setChange({ staged: replacement }),
-    upload: async () => (staged ? uploadMedia(session, staged) : reference),
+    async upload() {
+      unsavedPicture.current = null;
+      return staged ? uploadMedia(session, staged) : reference;
+    },
+    markSaveFailed() {
+      unsavedPicture.current = staged;
+    },
   };
 }

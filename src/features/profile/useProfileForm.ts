@@ -32,10 +32,16 @@ export function useProfileForm(user: User, { faculty, headline, links, cover }: 
   });
 
   const save = useAction(async (values: ProfileFormOutput) => {
-    const [newAvatar, newCover] = await Promise.all(
-      [avatarDraft, coverDraft].map((draft) => (draft.isChanged ? draft.upload() : undefined)),
-    );
-    await saveProfile(session, { ...values, avatar: newAvatar, cover: newCover });
+    const drafts = [avatarDraft, coverDraft];
+    try {
+      const [newAvatar, newCover] = await Promise.all(
+        drafts.map((draft) => (draft.isChanged ? draft.upload() : undefined)),
+      );
+      await saveProfile(session, { ...values, avatar: newAvatar, cover: newCover });
+    } catch (error) {
+      drafts.forEach((draft) => draft.markSaveFailed());
+      throw error;
+    }
     showToast(t("edit.saved"));
     setIsSaved(true);
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { MAX_DEVICE_COUNT, type Device } from "@domain/accounts/device";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
@@ -7,7 +8,6 @@ import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/hooks/contexts";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
 import { formatDate } from "@/locales/formatTime";
 import { getLinkedDevices } from "./linkedDevices";
@@ -17,7 +17,6 @@ export function LinkedDevicesScreen() {
   const { t } = useTranslation("settings");
   const linkedDevices = getLinkedDevices(useSession());
   const { value: devices, failureReason } = useRemoteValue(linkedDevices);
-  const isOnline = useIsOnline();
 
   const header = (
     <>
@@ -28,15 +27,12 @@ export function LinkedDevicesScreen() {
   );
 
   return (
-    <ScrollScreen header={header}>
+    <ScrollScreen header={header} onRefresh={linkedDevices.reload}>
       {devices && <DeviceGroups devices={devices} />}
-      {!devices && isOnline && failureReason === null && <RowsSkeleton rowCount={3} />}
-      {!devices && !isOnline && (
-        <EmptyState
-          icon="offline"
-          accent="blue"
-          title={t("devices.offlineTitle")}
-          message={t("devices.offlineMessage")}
+      {!devices && (
+        <LoadingPlaceholder
+          failureReason={failureReason}
+          skeleton={<RowsSkeleton rowCount={3} />}
         />
       )}
       <Notice icon="locked" message={t("devices.explanation", { maxCount: MAX_DEVICE_COUNT })} />

@@ -2,7 +2,11 @@ import { i18n } from "@/locales/i18n";
 import { appearanceStore } from "@/styles/appearance";
 import { findAccount, findUser } from "../../../functions/src/core/accounts";
 import { openSettingsScreen } from "../../../test/support/authSteps";
-import { createTestUniversity, createTestUser } from "../../../test/support/factories";
+import {
+  createTestUniversity,
+  createTestUser,
+  suspendTestUser,
+} from "../../../test/support/factories";
 import { renderApp, type TestApp } from "../../../test/support/renderApp";
 import { waitUntil } from "../../../test/support/waitUntil";
 
@@ -77,6 +81,22 @@ it("keeps the chosen appearance across a restart", async () => {
   await renderApp(maya, { disk: app.disk, isOnline: false });
 
   await waitUntil(() => expect(appearanceStore.getState().appearance).toBe("dark"));
+});
+
+it("applies the chosen appearance to the system's pickers and dialogs", async () => {
+  const { app } = await renderSettings();
+
+  await chooseSetting(app, "Appearance", "Dark");
+
+  expect(app.services.setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+it("tells a suspended user about the suspension", async () => {
+  const { maya, app } = await renderSettings();
+
+  await suspendTestUser(maya);
+
+  expect(await app.findByText(/permanently suspended for spam/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
+import { SuspensionNotice } from "@/components/people/SuspensionNotice";
 import { UserRow } from "@/components/people/UserRow";
 import { Header } from "@/components/ui/Header";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
@@ -9,7 +11,9 @@ import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/hooks/contexts";
 import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
+import { useRemoteValue } from "@/hooks/useRemoteValue";
 import type { ScreenProps } from "@/navigation/routes";
+import { getRemoteUser } from "@/services/session/sharedDocuments";
 import { PreferencesGroup } from "./PreferencesGroup";
 import { PrivacyGroup } from "./PrivacyGroup";
 import { SignOutRow } from "./SignOutRow";
@@ -21,12 +25,15 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const account = useAccount();
   const { store, changeSettings, retryChange } = getUserSettings(session);
   const { settings, failedChange } = useStore(store);
+  const remoteUser = getRemoteUser(session, session.userId);
+  const { failureReason } = useRemoteValue(remoteUser);
   const change = useAction(changeSettings);
 
   const header = (
     <>
       <Header title={t("title")} />
       <OfflineNotice />
+      <FailureNotice hasGutter reason={failureReason} onRetry={remoteUser.reload} />
       <FailureNotice hasGutter reason={change.failureReason} />
       {failedChange && (
         <Notice
@@ -41,6 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
 
   return (
     <ScrollScreen header={header}>
+      <SuspensionNotice hasGutter={false} />
       {settings ? (
         <>
           <ListGroup>
@@ -54,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           <PreferencesGroup settings={settings} onChange={change.run} />
         </>
       ) : (
-        <RowsSkeleton />
+        <LoadingPlaceholder failureReason={failureReason} skeleton={<RowsSkeleton />} />
       )}
       <ListGroup caption={t("groups.account")}>
         <ListRow

@@ -14,7 +14,7 @@ export type SettingsRoutes = {
 
 export const settingsFeature: Feature<keyof SettingsRoutes> = {
   screens: {
-    Settings: { component: SettingsScreen },
+    Settings: { component: SettingsScreen, path: "settings" },
     LinkedDevices: { component: LinkedDevicesScreen },
     DataUse: { component: DataUseScreen },
     DeleteAccount: { component: DeleteAccountScreen },

@@ -57,12 +57,15 @@ export const getUserSettings = defineSessionSingleton((session) => {
     store,
     retryChange: channel.retry,
     async changeSettings(change: Partial<UserSettings>): Promise<void> {
-      // Retrying an older change later would undo this one.
-      const failedChanges = channel.store
+      // Retrying an older change of the same setting would undo this one.
+      const supersededChanges = channel.store
         .getState()
-        .items.filter((item) => item.status === "failed");
+        .items.filter(
+          ({ status, payload }) =>
+            status === "failed" && Object.keys(change).some((key) => key in payload),
+        );
       await Promise.all([
-        ...failedChanges.map((item) => channel.remove(item.id)),
+        ...supersededChanges.map((item) => channel.remove(item.id)),
         channel.enqueue({ id: createId(), orderKey: CHANNEL_KIND, payload: change }),
       ]);
     },

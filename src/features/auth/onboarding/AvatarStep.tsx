@@ -26,7 +26,12 @@ export function AvatarStep({ onDone }: OnboardingStepProps) {
   const draft = usePictureDraft(null);
   const save = useAction(async () => {
     requireNetwork(session);
-    await saveAvatar(session, await draft.upload());
+    try {
+      await saveAvatar(session, await draft.upload());
+    } catch (error) {
+      draft.markSaveFailed();
+      throw error;
+    }
     onDone();
   });
 

@@ -15,15 +15,15 @@ interface PermissionStepProps extends OnboardingStepProps {
 
 export function PermissionStep({ step, requestPermission, onDone }: PermissionStepProps) {
   const { t } = useTranslation(["auth", "common"]);
-  const [isRefused, setIsRefused] = useState(false);
+  const [isDenied, setIsDenied] = useState(false);
   const request = useAction(async () => {
     if (await requestPermission()) onDone();
-    else setIsRefused(true);
+    else setIsDenied(true);
   });
 
-  const footer = isRefused ? (
+  const footer = isDenied ? (
     <>
-      <PermissionNotice message={t(`onboarding.${step}.refused`)} />
+      <PermissionNotice message={t(`onboarding.${step}.denied`)} />
       <Button label={t("common:actions.continue")} onPress={onDone} />
     </>
   ) : (

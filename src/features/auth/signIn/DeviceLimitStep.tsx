@@ -4,10 +4,10 @@ import { MAX_DEVICE_COUNT, type Device } from "@domain/accounts/device";
 import { MINUTE_MS } from "@domain/time";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
-import { Icon } from "@/components/ui/Icon";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { FailureNotice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/Screen";
+import { SelectionMark } from "@/components/ui/SelectionMark";
 import { useNow } from "@/hooks/useNow";
 import { describeLastSeen } from "../describeLastSeen";
 import { StepTitle } from "../StepTitle";
@@ -58,12 +58,7 @@ export function DeviceLimitStep({
               title={device.name}
               caption={describeLastSeen(device, now)}
               isSelected={isSelected}
-              trailing={
-                <Icon
-                  name={isSelected ? "selected" : "unselected"}
-                  tone={isSelected ? "link" : "onSurfaceCaption"}
-                />
-              }
+              trailing={<SelectionMark isSelected={isSelected} />}
               onPress={() => setSelectedId(device.id)}
             />
           );

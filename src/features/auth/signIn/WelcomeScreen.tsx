@@ -60,5 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.media,
     backgroundColor: colors.background,
   },
-  titles: { marginBottom: spacing.sm },
+  titles: { gap: spacing.xs, marginBottom: spacing.sm },
 }));

@@ -11,6 +11,7 @@ import type { SessionServices } from "@/services/AppServices";
 import { callFunction } from "@/services/firebase/callFunction";
 import { getFailureReason } from "@/services/firebase/failureReason";
 import { eraseDeviceData, type Identity } from "@/services/session/identity";
+import { findUnrevokedDeviceId, removeUnrevokedDeviceId } from "@/services/session/unrevokedDevice";
 import { requireOnboarding } from "../onboarding/onboardingProgress";
 
 type SignInResult =
@@ -39,10 +40,15 @@ export function createSignInAttempt(
     // An interrupted sign-out can leave another user's cache and queue behind.
     await eraseDeviceData(services);
     await signInWithCustomToken(firebase.auth, token);
-    const input = { publicKey, name: deviceName, replacedDeviceId };
+    const input = {
+      publicKey,
+      name: deviceName,
+      replacedDeviceId: replacedDeviceId ?? (await findUnrevokedDeviceId(services, ids.userId)),
+    };
     const result = await callFunction(firebase, registerDeviceContract, input);
     if (result.status === "limitReached") return result;
 
+    await removeUnrevokedDeviceId(services, ids.userId);
     if (needsOnboarding) await requireOnboarding(services.storage);
     const identity = { ...ids, email, publicKey, secretKey, linkedAt: result.linkedAt };
     return { status: "linked", identity };
