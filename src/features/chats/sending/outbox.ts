@@ -3,6 +3,7 @@ import type { MessageContent } from "@domain/chats/payload";
 import { Failure } from "@domain/failure";
 import { createId } from "@/services/crypto/createId";
 import { getFailureReason } from "@/services/firebase/failureReason";
+import { abandonUpload } from "@/services/media/abandonUpload";
 import { discardStagedMedia } from "@/services/media/stagedMedia";
 import { removeUploadedMedia, uploadMedia } from "@/services/media/uploadMedia";
 import { DeferredFailure, type SendContext, type WriteChannel } from "@/services/queue/queueTypes";
@@ -53,12 +54,9 @@ async function sendItem(session: Session, item: OutboxItem, context: SendContext
     return;
   }
   const content = await uploadContent(session, payload, context);
-  if (isQueued(session, id)) {
-    await deliverMessage(session, { id, conversationId, content }).catch(deferIfUnreachable);
-  } else if ("media" in content) {
-    // The user deleted the message during its upload.
-    await removeUploadedMedia(session, content.media);
-  }
+  // The user may have deleted the message during its upload.
+  if (!isQueued(session, id)) return;
+  await deliverMessage(session, { id, conversationId, content }).catch(deferIfUnreachable);
 }
 
 /** Messages, reactions and deletions that the server has not acknowledged, in order for each chat. */
@@ -77,9 +75,13 @@ export const getOutbox = defineSessionSingleton((session): WriteChannel<OutboxPa
   return channel;
 });
 
+function getOrderKey(conversationId: string): string {
+  return `chat:${conversationId}`;
+}
+
 async function enqueuePayload(session: Session, payload: OutboxPayload): Promise<string> {
   const id = createId();
-  await getOutbox(session).enqueue({ id, orderKey: `chat:${payload.conversationId}`, payload });
+  await getOutbox(session).enqueue({ id, orderKey: getOrderKey(payload.conversationId), payload });
   return id;
 }
 
@@ -104,5 +106,6 @@ export async function deleteMessage(
     enqueuePayload(session, { action: "delete", conversationId, messageId: id, media }),
     getOutbox(session).remove(id),
   ]);
-  if ("staged" in content) await discardStagedMedia(session, content.staged);
+  if ("staged" in content)
+    await abandonUpload(session, content.staged, getOrderKey(conversationId));
 }
