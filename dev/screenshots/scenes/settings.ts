@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
 
       await failListeners(page, "devices");
       await pressRow(t("settings:devices.title"));
-      await waitForText(t("failures.forbidden"));
+      await waitForText(t("failures.unknown"));
       await capture("devices");
     },
   },

@@ -36,16 +36,16 @@ interface HeaderProps {
 export function Header({ title, leading = "back", children }: HeaderProps) {
   const isTabHeader = leading === "none";
   return (
-    <View style={[styles.header, !isTabHeader && styles.withLeadingButton]}>
+    <View style={[styles.header, isTabHeader ? styles.tabHeader : styles.withLeadingButton]}>
       {!isTabHeader && <BackButton icon={leading} />}
-      <View style={styles.title}>
+      <View style={isTabHeader ? styles.tabTitle : styles.title}>
         {title !== undefined && (
           <Text role="heading" variant={isTabHeader ? "title" : "subtitle"} numberOfLines={2}>
             {title}
           </Text>
         )}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -61,4 +61,8 @@ const styles = StyleSheet.create({
   },
   withLeadingButton: { paddingLeft: spacing.xs },
   title: { flex: 1 },
+  // A tab's title is one word, so actions that do not fit beside it move to the next line.
+  tabHeader: { flexWrap: "wrap" },
+  tabTitle: { flexGrow: 1 },
+  actions: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

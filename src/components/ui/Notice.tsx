@@ -57,7 +57,9 @@ interface FailureNoticeProps {
 
 export function FailureNotice({ reason, featureTexts, onRetry, hasGutter }: FailureNoticeProps) {
   const { t } = useTranslation();
-  const message = reason === null ? undefined : describeFailure(reason, featureTexts);
+  // A denial that can be retried, such as that of a list's query, refused nothing that the user did.
+  const texts = { ...(onRetry && { forbidden: t("failures.unknown") }), ...featureTexts };
+  const message = reason === null ? undefined : describeFailure(reason, texts);
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
