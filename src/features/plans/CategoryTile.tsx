@@ -10,6 +10,11 @@ interface CategoryTileProps {
   size: number;
 }
 
+function getIconSize(tileSize: number) {
+  if (tileSize >= 96) return "huge";
+  return tileSize > 44 ? "large" : "medium";
+}
+
 export function CategoryTile({ category, size }: CategoryTileProps) {
   const { fill, onFill } = accents[category ? CATEGORY_ACCENTS[category] : "yellow"];
   return (
@@ -19,7 +24,7 @@ export function CategoryTile({ category, size }: CategoryTileProps) {
         { width: size, height: size, borderRadius: size / 4, backgroundColor: fill },
       ]}
     >
-      <Icon name={category ?? "plans"} size={size > 44 ? "large" : "medium"} color={onFill} />
+      <Icon name={category ?? "plans"} size={getIconSize(size)} color={onFill} />
     </View>
   );
 }
