@@ -1,5 +1,5 @@
 import { fireEvent } from "@testing-library/react-native";
-import { writeReceipt } from "../../../dev/seed/chatWriters";
+import { writeReceipt, writeSystemMessage } from "../../../dev/seed/chatWriters";
 import { syncDeviceKeys } from "../../../functions/src/chats/syncDeviceKeys";
 import { firestore } from "../../../functions/src/core/firebase";
 import {
@@ -186,4 +186,19 @@ it("lists who has read a message, without those who joined after it", async () =
   expect(await app.findByText("Read by 1")).toBeOnTheScreen();
   expect(await app.findByText("Tomás Ortega")).toBeOnTheScreen();
   expect(app.getByText("On its way to 1")).toBeOnTheScreen();
+});
+
+it("follows a message's status by its recipients, not by a member who joined after it", async () => {
+  group = await createTestGroup([maya, tomas]);
+  await createTestMessage(group, maya, "Dinner on Sunday?");
+  group = await createTestGroup([maya, tomas, priya], { id: group.id });
+  await writeSystemMessage(group, maya.userId, { type: "membersAdded", userIds: [priya.userId] });
+  await createTestMessage(group, maya, "Welcome, Priya");
+  await writeReceipt(group.id, priya.userId, Date.now());
+  const app = await renderConversation(group, maya);
+  await app.findByLabelText(/, Read$/);
+
+  await writeReceipt(group.id, tomas.userId, 0, Date.now());
+
+  expect(await app.findByLabelText(/, Delivered$/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowData) {
   const isHost = conversation.type === "plan" && conversation.adminIds.includes(senderId);
   const handleReply = useCallback(() => startReply(message), [startReply, message]);
   // The list mounts only the rows near the screen, so this stops when the message scrolls away.
-  useReceiptListener(conversation.id, row.isLatestOwn ? status : null);
+  useReceiptListener(conversation.id, status);
 
   return (
     <SwipeToReply

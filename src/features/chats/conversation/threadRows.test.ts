@@ -29,6 +29,7 @@ function createRows(messages, overrides = {}) {
     outboxItems: [],
     blockedIds: new Set(),
     peerWatermarks: EMPTY_WATERMARKS,
+    receipts: [],
     unreadMarker: null,
     ...overrides,
   });
@@ -95,4 +96,35 @@ it("shows a message again, with a retry, when its deletion fails", () => {
   const [, row] = createRows([OWN_MESSAGE], { outboxItems });
 
   expect(row.data).toMatchObject({ message: { content: TEXT }, failedChangeId: "d1" });
+});
+
+describe("a message's status in a group whose members changed", () => {
+  const READ = { deliveredAt: NOON, readAt: NOON };
+  const createEvent = (senderId, event) =>
+    createMessage(event.type, senderId, { kind: "system", event });
+  const JOINED = createEvent("jonas", { type: "memberJoined" });
+  const ADDED = createEvent("tomas", { type: "membersAdded", userIds: ["jonas"] });
+  const LEFT = createEvent("jonas", { type: "memberLeft" });
+  const REMOVED = createEvent("tomas", { type: "memberRemoved", userId: "jonas" });
+
+  function getOwnStatus(messages, readerIds) {
+    const receipts = readerIds.map((userId) => ({ userId, conversationId: "c", ...READ }));
+    const rows = createRows(messages, { peerWatermarks: READ, receipts });
+    return rows.find(({ key }) => key === OWN_MESSAGE.id).data.status;
+  }
+
+  it.each([
+    ["sent", "joined after it", [OWN_MESSAGE, JOINED]],
+    ["sent", "was added after it", [OWN_MESSAGE, ADDED]],
+    ["sent", "was away when it was sent", [LEFT, OWN_MESSAGE, JOINED]],
+    ["read", "joined before it", [JOINED, OWN_MESSAGE]],
+    ["read", "left and returned after it", [OWN_MESSAGE, LEFT, JOINED]],
+    ["read", "was removed and added again after it", [OWN_MESSAGE, REMOVED, ADDED]],
+  ])("is %s when the only reader %s", (expectedStatus, _, messages) => {
+    expect(getOwnStatus(messages, ["maya", "jonas"])).toBe(expectedStatus);
+  });
+
+  it("is read when a recipient read it after another member joined", () => {
+    expect(getOwnStatus([OWN_MESSAGE, JOINED], ["tomas"])).toBe("read");
+  });
 });

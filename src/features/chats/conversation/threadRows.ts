@@ -1,10 +1,11 @@
 import { isSameDay } from "date-fns/isSameDay";
-import type { MessageStatus, Watermarks } from "@domain/chats/receipt";
+import type { MessageStatus, Receipt, Watermarks } from "@domain/chats/receipt";
 import { MINUTE_MS } from "@domain/time";
 import type { ChatMessage } from "../chatMessage";
 import { applyOutbox, getDisplayedStatus, type DisplayedMessage } from "../displayedMessages";
 import type { OutboxItem } from "../sending/outboxPayload";
 import { collectReactions, type Reaction } from "./reactions";
+import { mapRecipientWatermarks } from "./recipientWatermarks";
 
 /** Messages of one sender that follow each other this closely are drawn as one cluster. */
 const CLUSTER_INTERVAL_MS = 5 * MINUTE_MS;
@@ -42,6 +43,7 @@ interface ThreadSources {
   outboxItems: OutboxItem[];
   blockedIds: ReadonlySet<string>;
   peerWatermarks: Watermarks;
+  receipts: Receipt[];
   unreadMarker: UnreadMarker | null;
 }
 
@@ -79,8 +81,10 @@ export function createThreadRows(sources: ThreadSources): ThreadRow[] {
   const messagesById = new Map(quotable.map((message) => [message.id, message]));
   const reactions = collectReactions(visible);
   const failedChangeIds = mapFailedChanges(outboxItems);
+  const peerReceipts = sources.receipts.filter((receipt) => receipt.userId !== userId);
+  const watermarksById = mapRecipientWatermarks(sources.messages, peerWatermarks, peerReceipts);
   const getStatus = (message: DisplayedMessage) =>
-    getDisplayedStatus(message, userId, peerWatermarks);
+    getDisplayedStatus(message, userId, watermarksById.get(message.id) ?? peerWatermarks);
   const latestOwn = messages.filter((message) => !message.pending && getStatus(message)).at(-1);
 
   function createRow(message: DisplayedMessage, index: number): ThreadRow {

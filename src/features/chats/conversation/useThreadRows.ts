@@ -7,6 +7,7 @@ import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { getKnownKeys } from "../knownKeys";
+import { getRemoteReceipts } from "../receipts";
 import { getOutbox } from "../sending/outbox";
 import { getSummaries, getSummary } from "../summaries";
 import { getThread } from "../threads";
@@ -42,6 +43,8 @@ export function useThreadRows(conversation: Conversation) {
     getSummaries(session).store,
     ({ summaries }) => summaries[conversation.id]?.peerWatermarks ?? EMPTY_WATERMARKS,
   );
+  // Not retained here: a row listens while its status can still advance.
+  const receipts = useStore(getRemoteReceipts(session, conversation.id).store).value;
   const outboxItems = useStore(
     getOutbox(session).store,
     useShallow(({ items }) =>
@@ -62,6 +65,7 @@ export function useThreadRows(conversation: Conversation) {
         outboxItems,
         blockedIds,
         peerWatermarks,
+        receipts: receipts ?? [],
         unreadMarker,
       }),
     [
@@ -71,6 +75,7 @@ export function useThreadRows(conversation: Conversation) {
       outboxItems,
       blockedIds,
       peerWatermarks,
+      receipts,
       unreadMarker,
     ],
   );
