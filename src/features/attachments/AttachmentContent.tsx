@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { AttachmentSource } from "./attachmentTypes";
 import { useBubbleColors } from "./bubbleColors";
@@ -12,7 +13,9 @@ interface AttachmentContentProps {
   /** From 0 to 1 while the upload runs. */
   progress?: number | null;
   isOwn: boolean;
-  onLongPress?(): void;
+  /** The message's time and status. */
+  meta: ReactNode;
+  onLongPress(): void;
 }
 
 /** The inside of a photo, video or voice bubble. A photo or a video has no padding around it. */
@@ -21,11 +24,17 @@ export function AttachmentContent({
   content,
   progress = null,
   isOwn,
+  meta,
   onLongPress,
 }: AttachmentContentProps) {
   const colors = useBubbleColors(isOwn);
   if (content.kind !== "voice") {
-    return <VisualAttachment source={content} progress={progress} onLongPress={onLongPress} />;
+    return (
+      <View>
+        <VisualAttachment source={content} progress={progress} onLongPress={onLongPress} />
+        {meta}
+      </View>
+    );
   }
   return (
     <View style={styles.voiceNote}>
@@ -35,7 +44,11 @@ export function AttachmentContent({
         waveform={content.waveform}
         colors={colors}
       />
-      {"media" in content && <VoiceTranscript media={content.media} colors={colors} />}
+      {"media" in content ? (
+        <VoiceTranscript media={content.media} colors={colors} meta={meta} />
+      ) : (
+        meta
+      )}
     </View>
   );
 }

@@ -65,7 +65,12 @@ function SlideHint({ slideDistance }: { slideDistance: SharedValue<number> }) {
   return (
     <Animated.View style={[styles.hint, slideStyle]}>
       <Icon name="back" size="small" tone="onSurfaceCaption" />
-      <Text variant="bodySmall" tone="onSurfaceCaption" numberOfLines={1}>
+      <Text
+        variant="bodySmall"
+        tone="onSurfaceCaption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {t("recorder.slideToCancel")}
       </Text>
     </Animated.View>

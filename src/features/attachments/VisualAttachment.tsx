@@ -20,7 +20,7 @@ const MAX_ASPECT_RATIO = 1.8;
 interface VisualAttachmentProps {
   source: AttachmentSource;
   progress: number | null;
-  onLongPress?(): void;
+  onLongPress(): void;
 }
 
 /** A photo, or a video's poster frame. Once it is uploaded, it opens the full-screen viewer. */

@@ -1,5 +1,6 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { MediaReference } from "@domain/media/mediaReference";
 import { Icon } from "@/components/ui/Icon";
 import type { IconRole } from "@/components/ui/iconGlyphs";
@@ -11,25 +12,21 @@ import { ExplanationSheet } from "./ExplanationSheet";
 import { describeSource, describeTranslationFailure } from "./transcriptTexts";
 import { useTranscript } from "./useTranscript";
 
-/** With larger text, the bubble's time needs a line of its own. */
-const MAX_SHARED_LINE_FONT_SCALE = 1.1;
-
-/** The Translate action under a voice note, and then its transcript. */
-export function VoiceTranscript({
-  media,
-  colors,
-}: {
+interface VoiceTranscriptProps {
   media: MediaReference;
   colors: BubbleColors;
-}) {
+  /** The message's time and status, which end the last line. */
+  meta: ReactNode;
+}
+
+/** The Translate action under a voice note, and then its transcript. */
+export function VoiceTranscript({ media, colors, meta }: VoiceTranscriptProps) {
   const { t } = useTranslation(["attachments", "common"]);
   const { state, language, ...transcript } = useTranscript(media);
-  const sharesLineWithTime = useWindowDimensions().fontScale <= MAX_SHARED_LINE_FONT_SCALE;
-  const lastLineStyle = [styles.lastLine, sharesLineWithTime && styles.sharedLine];
 
   function renderAction(icon: IconRole, label: string) {
     return (
-      <Touchable hitSlop={spacing.sm} onPress={transcript.request} style={lastLineStyle}>
+      <Touchable hitSlop={spacing.sm} onPress={transcript.request}>
         <Caption icon={icon} text={label} color={colors.accent} isStrong />
       </Touchable>
     );
@@ -37,21 +34,12 @@ export function VoiceTranscript({
 
   return (
     <View aria-live="polite" style={[styles.transcript, { borderTopColor: colors.divider }]}>
-      {state.status === "absent" && renderAction("translate", t("translation.translate"))}
-      {state.status === "translating" && (
-        <View style={lastLineStyle}>
-          <Caption icon="translate" text={t("translation.translating")} color={colors.caption} />
-        </View>
-      )}
       {state.status === "failed" && (
-        <>
-          <Caption
-            icon="error"
-            text={describeTranslationFailure(state.reason)}
-            color={colors.error}
-          />
-          {renderAction("retry", t("common:actions.retry"))}
-        </>
+        <Caption
+          icon="error"
+          text={describeTranslationFailure(state.reason)}
+          color={colors.error}
+        />
       )}
       {state.status === "ready" && (
         <>
@@ -63,6 +51,14 @@ export function VoiceTranscript({
           <Text color={colors.text}>{state.translation.text || t("translation.noSpeech")}</Text>
         </>
       )}
+      <View style={styles.lastLine}>
+        {state.status === "absent" && renderAction("translate", t("translation.translate"))}
+        {state.status === "translating" && (
+          <Caption icon="translate" text={t("translation.translating")} color={colors.caption} />
+        )}
+        {state.status === "failed" && renderAction("retry", t("common:actions.retry"))}
+        <View style={styles.meta}>{meta}</View>
+      </View>
       <ExplanationSheet
         isOpen={transcript.isAskingConsent}
         onClose={transcript.closeConsent}
@@ -96,8 +92,8 @@ function Caption({ icon, text, color, isStrong }: CaptionProps) {
 
 const styles = StyleSheet.create({
   transcript: { marginTop: spacing.xs, paddingTop: spacing.xxs, borderTopWidth: 1 },
-  lastLine: { alignSelf: "flex-start" },
-  sharedLine: { marginBottom: -spacing.lg },
+  lastLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  meta: { flexGrow: 1 },
   caption: { minHeight: 28, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
 });

@@ -31,5 +31,5 @@ export function WaveformBars({ levels, color, playedFraction = 1 }: WaveformBars
 const styles = StyleSheet.create({
   bars: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   bar: { width: 3, borderRadius: radii.full },
-  unplayed: { opacity: 0.38 },
+  unplayed: { opacity: 0.5 },
 });

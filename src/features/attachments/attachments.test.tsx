@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { uploadSpanishVoiceNote } from "../../../dev/seed/spanishVoiceNote";
 import { tombstoneMessage } from "../../../functions/src/chats/messages";
 import { fakeAudio, resetFakeAudio } from "../../../test/fakes/expoAudio";
+import { createTestCall } from "../../../test/support/callFactories";
 import {
   createTestDirectChat,
   createTestMessage,
@@ -90,6 +91,19 @@ describe("recording", () => {
     await app.press("Discard");
 
     await waitFor(() => expect(fakeAudio.mode.allowsRecording).toBe(false));
+  });
+
+  it("stops when a call rings, and keeps the note", async () => {
+    const app = await renderMayaChat();
+    await app.press("Record a voice note");
+    await app.findByText("0:03");
+
+    await createTestCall(conversation, [tomas]);
+
+    await app.findByRole("button", { name: "Answer" });
+    await waitFor(() => expect(fakeAudio.mode.allowsRecording).toBe(false));
+    await app.press("Decline");
+    expect(await app.findByRole("button", { name: "Send voice note" })).toBeOnTheScreen();
   });
 
   it("does not start during a call", async () => {

@@ -1,38 +1,30 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { CallKind } from "@domain/calls/call";
-import { getPartnerId } from "@domain/chats/conversation";
+import { getPartnerId, type Conversation } from "@domain/chats/conversation";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { useConversation } from "@/features/chats/useConversation";
-import { useServices, useSession } from "@/hooks/contexts";
-import { useIsSuspended } from "@/hooks/useAccount";
+import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { spacing } from "@/styles/metrics";
 import { useEnterCall, useLiveCall, useOngoingCall } from "./useCalls";
 
-/** Starts a call from a conversation's header, or joins the group's live one. */
-export function CallButtons({ conversationId }: { conversationId: string }) {
-  const { t } = useTranslation("calls");
-  const { userId } = useSession();
-  const { callTransport } = useServices();
-  const conversation = useConversation(conversationId);
-  const isGroup = conversation?.type === "group" || conversation?.type === "plan";
-  const liveCall = useLiveCall(isGroup ? conversationId : null);
-  const ongoingCall = useOngoingCall();
-  const blockedIds = useBlockedUserIds();
-  const isOnline = useIsOnline();
-  const isSuspended = useIsSuspended();
-  const enterCall = useEnterCall();
+interface CallButtonsProps {
+  conversation: Conversation;
+  /** The user may not write to the conversation, so the server would refuse a call too. */
+  isRestricted: boolean;
+}
 
-  if (!callTransport || !conversation?.memberIds.includes(userId) || conversation.isLocked) {
-    return null;
-  }
-  const { title } = conversation;
-  const partnerId = getPartnerId(conversation, userId);
-  const isBlocked = partnerId !== null && blockedIds.has(partnerId);
-  const isDisabled = !isOnline || isSuspended || isBlocked || ongoingCall !== null;
+/** Starts a call from a conversation's header, or joins the group's live one. */
+export function CallButtons({ conversation, isRestricted }: CallButtonsProps) {
+  const { t } = useTranslation("calls");
+  const { id: conversationId, title } = conversation;
+  const partnerId = getPartnerId(conversation, useSession().userId);
+  const liveCall = useLiveCall(partnerId === null ? conversationId : null);
+  const ongoingCall = useOngoingCall();
+  const isOnline = useIsOnline();
+  const enterCall = useEnterCall();
+  const isDisabled = !isOnline || isRestricted || ongoingCall !== null;
   const startCall = (kind: CallKind) => enterCall({ conversationId, kind, title, partnerId });
 
   if (liveCall && !ongoingCall) {

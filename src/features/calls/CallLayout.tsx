@@ -30,7 +30,13 @@ export function CallLayout({ background, leading, children, footer }: CallLayout
           <View style={styles.side}>{leading}</View>
           <View style={styles.encryption}>
             <Icon name="locked" size="tiny" tone="onMediaVariant" />
-            <Text variant="caption" tone="onMediaVariant" numberOfLines={1} style={styles.label}>
+            <Text
+              variant="caption"
+              tone="onMediaVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {t("encrypted")}
             </Text>
           </View>

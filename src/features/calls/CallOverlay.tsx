@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useStore } from "zustand";
-import { useServices, useSession } from "@/hooks/contexts";
+import { useSession } from "@/hooks/contexts";
 import { useIsSuspended } from "@/hooks/useAccount";
 import { useBlockedUserIds } from "@/hooks/useRelationships";
 import { getActiveCallStore } from "./activeCall";
@@ -10,7 +10,6 @@ import { useOngoingCall, useRingingCalls } from "./useCalls";
 
 /** Above every screen: the incoming call, or the way back to a minimised one. */
 export function CallOverlay() {
-  const { callTransport } = useServices();
   const isScreenOpen = useStore(getActiveCallStore(useSession()), (state) => state.isScreenOpen);
   const ongoingCall = useOngoingCall();
   const ringingCalls = useRingingCalls();
@@ -23,7 +22,7 @@ export function CallOverlay() {
   const call = ringingCalls.find(
     ({ id, callerId }) => !dismissedIds.includes(id) && !blockedIds.has(callerId),
   );
-  if (!call || !callTransport || isSuspended) return null;
+  if (!call || isSuspended) return null;
   return (
     <IncomingCall
       key={call.id}

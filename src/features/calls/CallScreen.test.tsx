@@ -1,6 +1,8 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { AccessibilityInfo, Platform } from "react-native";
 import { declineCallContract } from "@domain/calls/callables";
+import { firestore } from "../../../functions/src/core/firebase";
 import { createFakeCallMedia } from "../../../test/fakes/callMedia";
 import { createFakeCallTransport } from "../../../test/fakes/callTransport";
 import { createTestCall, readLatestCall } from "../../../test/support/callFactories";
@@ -60,6 +62,19 @@ describe("an incoming call", () => {
     await waitUntil(async () =>
       expect((await readLatestCall(conversation.id)).outcome).toBe("declined"),
     );
+  });
+
+  it("is announced to VoiceOver with its caller", async () => {
+    const { maya, tomas, conversation } = await createTestDirectChat();
+    const app = await renderPhone(maya);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await createTestCall(conversation, [tomas]);
+
+    await app.findByRole("heading", { name: "Tomás Ortega" });
+    // TalkBack reads the live region instead.
+    const expectedCalls = Platform.OS === "ios" ? [[expect.stringMatching(/Tomás Ortega$/)]] : [];
+    await waitFor(() => expect(announce.mock.calls).toEqual(expectedCalls));
   });
 
   it("stops ringing on both devices and stays live when one answers and the other declines", async () => {
@@ -159,6 +174,15 @@ describe("from a conversation", () => {
     app.setOnline(false);
     await app.findByRole("button", { name: "Audio call", disabled: true });
     expect(app.getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it("disables the buttons when the partner takes messages only from friends", async () => {
+    const { maya, tomas, conversation } = await createTestDirectChat();
+    await firestore.doc(`users/${tomas.userId}`).update({ messagePolicy: "friends" });
+    const app = await openConversation(maya, conversation);
+    expect(
+      await app.findByRole("button", { name: "Audio call", disabled: true }),
+    ).toBeOnTheScreen();
   });
 
   it("disables the buttons for a suspended user", async () => {

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { MAX_PARTICIPANT_COUNT } from "@domain/calls/call";
 import { SECOND_MS } from "@domain/time";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { describeFailure } from "@/locales/describeFailure";
 import { formatDuration } from "@/locales/formatTime";
@@ -17,8 +18,8 @@ function Timer({ startedAt }: { startedAt: number }) {
   return formatElapsedTime(startedAt, useNow(SECOND_MS));
 }
 
-/** The phase, the running time, or why the call ended. Render it inside a `Text`. */
-export function CallStatusText({ activeCall }: { activeCall: ActiveCall }) {
+/** The phase, or why the call ended. Undefined while the call is live. */
+function usePhaseText(activeCall: ActiveCall): string | undefined {
   const { t } = useTranslation("calls");
   const view = useStore(activeCall.store);
   const { end, connectedAt } = view;
@@ -29,12 +30,19 @@ export function CallStatusText({ activeCall }: { activeCall: ActiveCall }) {
     const reason = describeFailure(end.reason, texts);
     return connectedAt === null ? reason : `${reason} · ${formatElapsedTime(connectedAt, end.at)}`;
   }
-  if (phase === "live") return connectedAt !== null && <Timer startedAt={connectedAt} />;
-  return t(`phases.${phase}`);
+  return phase === "live" ? undefined : t(`phases.${phase}`);
+}
+
+/** The phase, the running time, or why the call ended. Render it inside a `Text`. */
+export function CallStatusText({ activeCall }: { activeCall: ActiveCall }) {
+  const connectedAt = useStore(activeCall.store, (view) => view.connectedAt);
+  return usePhaseText(activeCall) ?? (connectedAt !== null && <Timer startedAt={connectedAt} />);
 }
 
 export function CallStatus({ activeCall }: { activeCall: ActiveCall }) {
-  const isLive = useStore(activeCall.store, (view) => view.peers.some((peer) => peer.isConnected));
+  const phaseText = usePhaseText(activeCall);
+  const isLive = phaseText === undefined;
+  useAnnouncement(phaseText);
   return (
     <Text
       // A screen reader announces each phase, but not every second of the timer.

@@ -9,5 +9,5 @@ export function getPeerVideoSource(peer: PeerView): string | null {
 
 export function CallVideo(props: VideoViewProps) {
   const { callTransport } = useServices();
-  return callTransport && <callTransport.VideoView {...props} />;
+  return <callTransport.VideoView {...props} />;
 }

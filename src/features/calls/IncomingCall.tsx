@@ -5,7 +5,9 @@ import type { Call } from "@domain/calls/call";
 import { declineCallContract } from "@domain/calls/callables";
 import { Text } from "@/components/ui/Text";
 import { WindowOverlay } from "@/components/ui/WindowOverlay";
+import { getVoicePlayback } from "@/features/attachments/voicePlayback";
 import { useServices, useSession } from "@/hooks/contexts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
 import { useDisplayName } from "@/hooks/useUser";
 import { spacing } from "@/styles/metrics";
@@ -28,8 +30,12 @@ function useRinging({ id, ringDeadline }: Call, onDismiss: () => void): void {
     [session, id, ringDeadline],
   );
 
+  // Stopping playback also ends a recording, which must release the audio session before the call
+  // opens the microphone. The conversation underneath keeps its focus, so it would stop neither.
+  useEffect(() => getVoicePlayback(session).stop(), [session]);
+
   useEffect(() => {
-    if (isAppActive) return callTransport?.startRingtone();
+    if (isAppActive) return callTransport.startRingtone();
   }, [isAppActive, callTransport]);
 
   useEffect(() => {
@@ -49,6 +55,7 @@ export function IncomingCall({ call, onDismiss }: { call: Call; onDismiss(): voi
   const partnerId = title === null ? call.callerId : null;
   const target: CallTarget = { callId, conversationId, kind, title, partnerId };
   useRinging(call, onDismiss);
+  useAnnouncement(callerName && `${t(`incoming.${kind}`)}, ${title ?? callerName}`);
 
   function answerCall() {
     onDismiss();

@@ -32,7 +32,13 @@ function ParticipantTile({ userId, videoSource, isMuted, isConnected, isMirrored
       )}
       <View style={styles.nameTag}>
         {isMuted && <Icon name="microphoneOff" size="tiny" tone="onMedia" />}
-        <Text variant="captionStrong" tone="onMedia" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="captionStrong"
+          tone="onMedia"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {isConnected ? name : t("phases.connecting")}
         </Text>
       </View>

@@ -24,7 +24,6 @@ export function useEnterCall(): (target: CallTarget) => void {
   const { callTransport } = useServices();
   const navigation = useNavigation();
   return (target) => {
-    if (!callTransport) return;
     Keyboard.dismiss();
     enterCall(session, callTransport, target);
     navigation.navigate("Call");

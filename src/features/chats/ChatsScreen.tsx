@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
@@ -22,15 +23,16 @@ export function ChatsScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<ChatFilter>("all");
   const [searchText, setSearchText] = useState("");
-  const { isOnline, isSyncing, isRefreshing, failureReason, refreshChats } = useChatListStatus();
+  const { isSyncing, isRefreshing, failureReason, refreshChats } = useChatListStatus();
   const allRows = useChatRows();
   const filteredRows = (allRows ?? []).filter((row) => matchesFilter(row, filter));
   const rows = useChatSearch(filteredRows, searchText);
 
   function renderEmptyState() {
-    if (failureReason) return null;
-    if (!allRows) return isOnline ? <RowsSkeleton /> : <ChatsEmptyState cause="offline" />;
-    if (allRows.length === 0 && isSyncing && !isRefreshing) return <RowsSkeleton />;
+    const isLoading = !allRows || (allRows.length === 0 && isSyncing && !isRefreshing);
+    if (isLoading || failureReason) {
+      return <LoadingPlaceholder failureReason={failureReason} skeleton={<RowsSkeleton />} />;
+    }
     return <ChatsEmptyState cause={searchText.trim() ? "search" : filter} />;
   }
 

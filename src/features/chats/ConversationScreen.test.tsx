@@ -3,6 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { MAX_MESSAGE_LENGTH } from "@domain/chats/payload";
 import { createMessageFields, writeMessageFields } from "../../../dev/seed/chatWriters";
+import { tombstoneMessage } from "../../../functions/src/chats/messages";
 import { firestore } from "../../../functions/src/core/firebase";
 import { startChatClient } from "../../../test/support/chatClient";
 import {
@@ -41,15 +42,19 @@ async function chooseFromMenu(app, label) {
   await app.press(label);
 }
 
+async function swipeToReply(app, messageId) {
+  fireGestureHandler(getByGestureTestId(`reply-${messageId}`), [
+    { translationX: 0 },
+    { translationX: 80 },
+  ]);
+  await app.findByRole("button", { name: "Cancel reply" });
+}
+
 describe("a message's actions", () => {
   it("sends a reply that names its target only inside the ciphertext", async () => {
     const { app, tomas, conversation, messageId } = await renderDirectChat();
     const partner = await startChatClient(tomas);
-    fireGestureHandler(getByGestureTestId(`reply-${messageId}`), [
-      { translationX: 0 },
-      { translationX: 80 },
-    ]);
-    await app.findByRole("button", { name: "Cancel reply" });
+    await swipeToReply(app, messageId);
 
     await app.type("Message", "Yes");
     await app.press("Send");
@@ -58,6 +63,16 @@ describe("a message's actions", () => {
       expect(partner.listMessages(conversation.id)[1].content.replyToId).toBe(messageId),
     );
     expect(JSON.stringify((await listStoredMessages(conversation.id))[1])).not.toContain(messageId);
+  });
+
+  it("stops quoting a message that is deleted during the reply", async () => {
+    const { app, conversation, messageId } = await renderDirectChat();
+    await swipeToReply(app, messageId);
+
+    await tombstoneMessage(conversation.id, messageId);
+
+    await app.findByText("Removed by a moderator");
+    expect(app.queryByText(QUESTION)).toBeNull();
   });
 
   it("shows a reaction under its message", async () => {
@@ -122,6 +137,23 @@ describe("the input bar", () => {
     await app.type("Message", "a".repeat(MAX_MESSAGE_LENGTH + 1));
 
     expect(await app.findByText("Use 4000 characters or fewer.")).toBeOnTheScreen();
+  });
+
+  it("leads to the blocked users after the user blocks the partner", async () => {
+    const { app, maya, tomas } = await renderDirectChat();
+    await createTestBlock(maya, tomas);
+
+    await app.press("Manage");
+
+    expect(await app.findByRole("heading", { name: "Blocked users" })).toBeOnTheScreen();
+  });
+
+  it("does not disclose that the partner blocked the user", async () => {
+    const { app, maya, tomas } = await renderDirectChat();
+
+    await createTestBlock(tomas, maya);
+
+    expect(await app.findByText("You can't message this account.")).toBeOnTheScreen();
   });
 
   it("is replaced by a note when the partner's account is deleted", async () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { OfflineNotice } from "@/components/ui/Notice";
@@ -36,7 +37,7 @@ export function ConversationScreen({ route }: ScreenProps<"Conversation">) {
           message={t("notFound.message")}
         />
       ) : (
-        <ThreadSkeleton />
+        <LoadingPlaceholder failureReason={null} skeleton={<ThreadSkeleton />} />
       )}
     </KeyboardScreen>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Conversation } from "@domain/chats/conversation";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { OfflineNotice } from "@/components/ui/Notice";
@@ -22,7 +23,9 @@ export function MemberScreen({ title, conversationId, children }: MemberScreenPr
   const conversation = useConversation(conversationId);
 
   function renderContent(): ReactNode {
-    if (conversation === undefined) return <RowsSkeleton />;
+    if (conversation === undefined) {
+      return <LoadingPlaceholder failureReason={null} skeleton={<RowsSkeleton />} />;
+    }
     if (conversation?.memberIds.includes(userId)) return children(conversation);
     return (
       <EmptyState

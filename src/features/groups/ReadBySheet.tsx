@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EMPTY_WATERMARKS, getMessageStatus } from "@domain/chats/receipt";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { ListCaption } from "@/components/people/PeopleSearchList";
 import { UserRow } from "@/components/people/UserRow";
 import { Icon } from "@/components/ui/Icon";
@@ -44,7 +45,9 @@ function Recipients({ message }: { message: SentMessage }) {
   if (failureReason) {
     return <FailureNotice reason={failureReason} onRetry={remoteReceipts.reload} hasGutter />;
   }
-  if (!receipts || !recipientIds) return <RowsSkeleton rowCount={3} />;
+  if (!receipts || !recipientIds) {
+    return <LoadingPlaceholder failureReason={null} skeleton={<RowsSkeleton rowCount={3} />} />;
+  }
 
   const receiptsByUser = new Map(receipts.map((receipt) => [receipt.userId, receipt]));
   const getStatus = (userId: string) =>

@@ -5,6 +5,7 @@ import {
   NOTIFICATION_CATEGORIES,
   type NotificationCategory,
 } from "@domain/notifications/notification";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Header } from "@/components/ui/Header";
 import { ListGroup, SwitchRow } from "@/components/ui/ListRow";
 import { FailureNotice, Notice, OfflineNotice } from "@/components/ui/Notice";
@@ -37,7 +38,9 @@ export function NotificationSettingsScreen() {
       <FailureNotice reason={failureReason} onRetry={remoteSettings.reload} />
       <FailureNotice reason={saveFailureReason} />
       <PushPermissionCard />
-      {settings === undefined && failureReason === null && <RowsSkeleton />}
+      {settings === undefined && (
+        <LoadingPlaceholder failureReason={failureReason} skeleton={<RowsSkeleton />} />
+      )}
       {settings !== undefined && (
         <ListGroup caption={t("settings.caption")}>
           {NOTIFICATION_CATEGORIES.map((category) => (

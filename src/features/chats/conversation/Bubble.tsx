@@ -44,10 +44,11 @@ export function Bubble({ isOwn, ...row }: MessageRowData & { isOwn: boolean }) {
       {content.kind === "text" && content.storyId !== undefined && (
         <Quote text={t(isOwn ? "bubble.ownStoryReply" : "bubble.storyReply")} isOnAccent={isOwn} />
       )}
-      <View style={content.kind === "text" && styles.textLine}>
-        <BubbleContent message={message} isOwn={isOwn} />
-        {!isMissing && <MessageMeta {...row} isOnMedia={isVisual} />}
-      </View>
+      <BubbleContent
+        message={message}
+        isOwn={isOwn}
+        meta={<MessageMeta {...row} isOnMedia={isVisual} />}
+      />
     </Pressable>
   );
 }
@@ -63,6 +64,4 @@ const useStyles = createThemedStyles((colors) => ({
   incomingContinued: { borderTopLeftRadius: TAIL_RADIUS },
   missing: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.transparent },
   quote: { marginBottom: spacing.xxs },
-  // The time shares the line of a short text, and wraps below a long one.
-  textLine: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { LinkedText } from "@/components/ui/LinkedText";
@@ -8,14 +9,24 @@ import type { DisplayedMessage } from "../displayedMessages";
 import { useDescription } from "../useDescription";
 import { useThreadActions } from "./threadContext";
 
-export function BubbleContent({ message, isOwn }: { message: DisplayedMessage; isOwn: boolean }) {
+interface BubbleContentProps {
+  message: DisplayedMessage;
+  isOwn: boolean;
+  /** The message's time and status. */
+  meta: ReactNode;
+}
+
+export function BubbleContent({ message, isOwn, meta }: BubbleContentProps) {
   const { openMenu } = useThreadActions();
   const { id, content, pending } = message;
   if (content.kind === "text") {
     return (
-      <LinkedText tone={isOwn ? "white" : "onSurface"} style={styles.text}>
-        {content.text}
-      </LinkedText>
+      <View style={styles.textLine}>
+        <LinkedText tone={isOwn ? "white" : "onSurface"} style={styles.text}>
+          {content.text}
+        </LinkedText>
+        {meta}
+      </View>
     );
   }
   if ("media" in content || "staged" in content) {
@@ -27,6 +38,7 @@ export function BubbleContent({ message, isOwn }: { message: DisplayedMessage; i
         content={content}
         progress={pending?.progress}
         isOwn={isOwn}
+        meta={meta}
         onLongPress={() => openMenu(id)}
       />
     );
@@ -48,6 +60,8 @@ function MissingContent({ message }: { message: DisplayedMessage }) {
 }
 
 const styles = StyleSheet.create({
+  // The time shares the line of a short text, and wraps below a long one.
+  textLine: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   text: { maxWidth: "100%", flexShrink: 1 },
   missing: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { getPartnerId, type Conversation } from "@domain/chats/conversation";
 import { BackButton } from "@/components/ui/Header";
 import { Icon } from "@/components/ui/Icon";
+import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { CallButtons } from "@/features/calls/CallButtons";
@@ -15,6 +16,11 @@ import { ConversationAvatar } from "../ConversationAvatar";
 import { useConversationTitle } from "../useNames";
 import { DirectChatMenu } from "./DirectChatMenu";
 import { useIsPartnerTyping } from "./useIsPartnerTyping";
+import { useOwnBlock } from "./useOwnBlock";
+import { useSendRestriction } from "./useSendRestriction";
+
+/** The header shares the screen with the keyboard, and its title with three buttons. */
+const MAX_FONT_SCALE = 1.4;
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation("chats");
@@ -23,8 +29,11 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { userId } = useSession();
   const { id: conversationId, memberIds, isLocked } = conversation;
   const partnerId = getPartnerId(conversation, userId);
-  const title = useConversationTitle(conversation);
+  const visibleTitle = useConversationTitle(conversation);
+  // A block denies the partner's user document, which would name them "Deleted user".
+  const title = useOwnBlock(partnerId)?.blockedName || visibleTitle;
   const isTyping = useIsPartnerTyping(conversationId, partnerId);
+  const restriction = useSendRestriction(conversation);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isMember = memberIds.includes(userId);
 
@@ -49,15 +58,27 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       >
         <ConversationAvatar conversation={conversation} size="small" />
         <View style={styles.texts}>
-          <Text role="heading" variant="bodyStrong" numberOfLines={1}>
-            {title}
-          </Text>
+          {title === "" ? (
+            <View style={styles.titleSkeleton}>
+              <SkeletonBlock width="60%" height={14} />
+            </View>
+          ) : (
+            <Text
+              role="heading"
+              variant="bodyStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+          )}
           <View aria-live="polite" style={styles.caption}>
             {!isTyping && <Icon name="locked" size="tiny" tone="onSurfaceCaption" />}
             <Text
               variant="caption"
               tone={isTyping ? "link" : "onSurfaceCaption"}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.texts}
             >
               {isTyping ? t("header.typing") : caption}
@@ -65,11 +86,14 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           </View>
         </View>
       </Touchable>
-      {isMember && !isLocked && <CallButtons conversationId={conversationId} />}
+      {isMember && !isLocked && (
+        <CallButtons conversation={conversation} isRestricted={restriction !== null} />
+      )}
       {partnerId && (
         <DirectChatMenu
           conversationId={conversationId}
           partnerId={partnerId}
+          title={title}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
         />
@@ -98,5 +122,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
   },
   texts: { flex: 1 },
+  titleSkeleton: { paddingVertical: spacing.xs },
   caption: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 }));

@@ -3,12 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
 import { BlockDialog } from "@/features/friends/BlockDialog";
-import { useDisplayName, useUser } from "@/hooks/useUser";
+import { useUser } from "@/hooks/useUser";
 import { useSettingActions } from "../useSettingActions";
 
 interface DirectChatMenuProps {
   conversationId: string;
   partnerId: string;
+  title: string;
   isOpen: boolean;
   onClose(): void;
 }
@@ -17,7 +18,6 @@ export function DirectChatMenu({ conversationId, partnerId, ...sheetProps }: Dir
   const { t } = useTranslation(["chats", "common"]);
   const navigation = useNavigation();
   const partner = useUser(partnerId);
-  const title = useDisplayName(partnerId);
   const settingActions = useSettingActions(conversationId);
   const [isBlockDialogOpen, setIsBlockDialogOpen] = useState(false);
 
@@ -48,7 +48,7 @@ export function DirectChatMenu({ conversationId, partnerId, ...sheetProps }: Dir
 
   return (
     <>
-      <ActionSheet {...sheetProps} title={title} actions={partner ? allActions : settingActions} />
+      <ActionSheet {...sheetProps} actions={partner ? allActions : settingActions} />
       {partner && (
         <BlockDialog
           user={partner}

@@ -34,6 +34,7 @@ export function MessageComposer({ conversation, replyTarget, onClearReply }: Mes
   const session = useSession();
   const showToast = useToast();
   const { id, type, deviceKeys } = conversation;
+  const replyToId = replyTarget?.id;
   const inputRef = useRef<TextInput>(null);
   const text = useStore(getDrafts(session).store, () => getDraft(session, id));
   const reportTyping = useMemo(() => createTypingReporter(session, id), [session, id]);
@@ -43,8 +44,8 @@ export function MessageComposer({ conversation, replyTarget, onClearReply }: Mes
   useEffect(() => void prepareKeyring(session, Object.values(deviceKeys)), [session, deviceKeys]);
 
   useEffect(() => {
-    if (replyTarget) inputRef.current?.focus();
-  }, [replyTarget]);
+    if (replyToId) inputRef.current?.focus();
+  }, [replyToId]);
 
   function handleChangeText(newText: string) {
     setDraft(session, id, newText);
@@ -54,7 +55,7 @@ export function MessageComposer({ conversation, replyTarget, onClearReply }: Mes
   async function sendContent(content: Exclude<OutgoingContent, { kind: "reaction" }>) {
     onClearReply();
     playImpactHaptic();
-    await sendMessage(session, id, { ...content, replyToId: replyTarget?.id });
+    await sendMessage(session, id, { ...content, replyToId });
   }
 
   function sendText() {

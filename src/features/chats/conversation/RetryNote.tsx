@@ -18,7 +18,11 @@ interface RetryNoteProps {
 export function RetryNote({ itemId, reason, isOwn }: RetryNoteProps) {
   const { t } = useTranslation("chats");
   const outbox = getOutbox(useSession());
-  const featureTexts = { ...getMediaFailureTexts(), ...t("restrictions", { returnObjects: true }) };
+  const featureTexts = {
+    ...getMediaFailureTexts(),
+    ...t("restrictions", { returnObjects: true }),
+    forbidden: t("bubble.notSent"),
+  };
   const align = isOwn ? "right" : undefined;
   return (
     <Touchable onPress={() => outbox.retry(itemId)} style={styles.note}>

@@ -2,13 +2,14 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Conversation } from "@domain/chats/conversation";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { OfflineNotice } from "@/components/ui/Notice";
 import { useStopVoicePlaybackOnRemoval } from "@/features/attachments/useVoicePlayback";
 import { SafetyNumberWarning } from "@/features/groups/SafetyNumberWarning";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { playSelectionHaptic } from "@/services/haptics";
 import { spacing } from "@/styles/metrics";
-import type { DisplayedMessage } from "../displayedMessages";
+import { isAnswerable } from "../displayedMessages";
 import { EmptyThread } from "./EmptyThread";
 import { HistoryStart } from "./HistoryStart";
 import { MessageComposer } from "./MessageComposer";
@@ -16,7 +17,7 @@ import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
 import { SendingNotice } from "./SendingNotice";
 import { ThreadContext, type ThreadActions } from "./threadContext";
-import type { ThreadRow } from "./threadRows";
+import type { MessageRowData, ThreadRow } from "./threadRows";
 import { ThreadSkeleton } from "./ThreadSkeleton";
 import { useSendRestriction } from "./useSendRestriction";
 import { useThreadRows } from "./useThreadRows";
@@ -27,6 +28,11 @@ function listVoiceNoteIds(rows: ThreadRow[]): string[] {
     .map(({ key }) => key);
 }
 
+function findMessageRow(rows: ThreadRow[], messageId: string | null): MessageRowData | undefined {
+  const row = rows.find(({ key }) => key === messageId);
+  return row?.type === "message" ? row.data : undefined;
+}
+
 /** Everything below a conversation's header. */
 export function ThreadView({ conversation }: { conversation: Conversation }) {
   const isOnline = useIsOnline();
@@ -35,8 +41,9 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
   const canSend = restriction === null;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [menuId, setMenuId] = useState<string | null>(null);
-  const [replyTarget, setReplyTarget] = useState<DisplayedMessage | null>(null);
-  const menuRow = rows.find(({ key }) => key === menuId);
+  const [replyToId, setReplyToId] = useState<string | null>(null);
+  const quoted = findMessageRow(rows, replyToId)?.message;
+  const replyTarget = quoted && isAnswerable(quoted) ? quoted : null;
   useStopVoicePlaybackOnRemoval(useMemo(() => listVoiceNoteIds(rows), [rows]));
 
   const actions = useMemo<ThreadActions>(
@@ -49,7 +56,7 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
       },
       startReply(message) {
         playSelectionHaptic();
-        setReplyTarget(message);
+        setReplyToId(message.id);
       },
       scrollToMessage(messageId) {
         const index = listRef.current?.props.data?.findIndex(({ key }) => key === messageId) ?? -1;
@@ -76,7 +83,8 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
       );
     }
     if (hasFullHistory) return <EmptyThread conversation={conversation} canSend={canSend} />;
-    return isOnline && !failureReason ? <ThreadSkeleton /> : header;
+    if (isOnline && failureReason) return header;
+    return <LoadingPlaceholder failureReason={null} skeleton={<ThreadSkeleton />} />;
   }
 
   return (
@@ -91,13 +99,10 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
         <MessageComposer
           conversation={conversation}
           replyTarget={replyTarget}
-          onClearReply={() => setReplyTarget(null)}
+          onClearReply={() => setReplyToId(null)}
         />
       )}
-      <MessageMenu
-        row={menuRow?.type === "message" ? menuRow.data : undefined}
-        onClose={() => setMenuId(null)}
-      />
+      <MessageMenu row={findMessageRow(rows, menuId)} onClose={() => setMenuId(null)} />
     </ThreadContext>
   );
 }

@@ -15,7 +15,7 @@ const FREE_SCROLL_POSITION = { disabled: true };
 
 interface ChatListProps {
   rows: ChatRowData[];
-  emptyState: ReactElement | null;
+  emptyState: ReactElement;
   isRefreshing: boolean;
   onRefresh(): void;
 }

@@ -55,7 +55,7 @@ export const ChatRow = memo(function ChatRow({ now, onOpenMenu, ...row }: ChatRo
           <Text variant="bodyStrong" numberOfLines={1} style={styles.main}>
             {title}
           </Text>
-          <Text variant="caption" tone="onSurfaceCaption">
+          <Text variant="caption" tone="onSurfaceCaption" maxFontSizeMultiplier={1.3}>
             {formatChatTime(row.time, now)}
           </Text>
         </View>

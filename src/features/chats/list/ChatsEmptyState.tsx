@@ -10,10 +10,9 @@ const ILLUSTRATIONS = {
   groups: { icon: "group", accent: "violet" },
   plans: { icon: "plans", accent: "yellow" },
   search: { icon: "search", accent: "pink" },
-  offline: { icon: "offline", accent: "pink" },
 } as const;
 
-export function ChatsEmptyState({ cause }: { cause: ChatFilter | "search" | "offline" }) {
+export function ChatsEmptyState({ cause }: { cause: ChatFilter | "search" }) {
   const { t } = useTranslation("chats");
   const navigation = useNavigation();
   const actions = {
@@ -25,7 +24,6 @@ export function ChatsEmptyState({ cause }: { cause: ChatFilter | "search" | "off
       onPress: () => navigation.navigate("Tabs", { screen: "Plans" }),
     },
     unread: null,
-    offline: null,
   };
   const action = actions[cause];
   return (

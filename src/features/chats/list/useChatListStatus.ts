@@ -13,7 +13,8 @@ export function useChatListStatus() {
   const syncStatus = useStore(getMessageSync(session).statusStore);
   const [wasPulled, setWasPulled] = useState(false);
 
-  const failureReason = listStatus.failureReason ?? syncStatus.failureReason;
+  // Offline, a retry could not succeed, and the offline note says why.
+  const failureReason = isOnline ? (listStatus.failureReason ?? syncStatus.failureReason) : null;
   const isSyncing = isOnline && failureReason === null && !syncStatus.isCaughtUp;
   if (wasPulled && !isSyncing) setWasPulled(false);
 
@@ -22,5 +23,5 @@ export function useChatListStatus() {
     setWasPulled(true);
   }
 
-  return { isOnline, failureReason, isSyncing, isRefreshing: wasPulled, refreshChats };
+  return { failureReason, isSyncing, isRefreshing: wasPulled, refreshChats };
 }
