@@ -59,8 +59,10 @@ export const scenes: Scene[] = [
       await press(t("actions.retry"));
       await waitForText(t("attachments:translation.translatedFrom.es"));
       await press(t("attachments:voice.play"));
-      await waitForText("0:02");
-      await capture("playing");
+      await waitForText(/^0:0[2-6]$/);
+      // The note would end before every picture is taken.
+      await press(t("attachments:voice.pause"));
+      await capture("translated");
     },
   },
   {

@@ -1,7 +1,14 @@
+import { getPairId } from "@domain/friends/relationship";
+import { createTestIdentity } from "../../accounts/testLogin";
 import { firestore } from "../../../functions/src/core/firebase";
+import { writeConversation, writeMessage } from "../../seed/chatWriters";
+import { getSeededIdentity } from "../../seed/students";
+import { playWhileSuspended } from "../playWhileSuspended";
 import type { Scene } from "../scene";
 
 const FLAT_PATH = "/chats/group-flat-12";
+const ZARA = getSeededIdentity("zara");
+const NOAH = getSeededIdentity("noah");
 
 function setMessagePolicy(userId: string, messagePolicy: string) {
   return firestore.doc(`users/${userId}`).update({ messagePolicy });
@@ -55,6 +62,33 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "group-suspended",
+    login: "maya",
+    path: `${FLAT_PATH}/info`,
+    play: ({ page, capture, press, waitForText }) =>
+      playWhileSuspended("maya", async () => {
+        await waitForText("Li Wei");
+        await capture("info");
+        await page.goto("/groups/new");
+        await press(/Amara Okafor/);
+        await capture("new");
+      }),
+  },
+  {
+    name: "group-plan",
+    login: "zara",
+    path: "/chats/plan-stats-revision",
+    async play({ page, capture, press, waitForText, t }) {
+      await waitForText("I booked room 2B");
+      await capture("chat");
+      await press(/^Stats revision/);
+      await waitForText(t("groups:info.openPlan"));
+      await capture("info");
+      await page.getByText(t("groups:info.planMembers")).scrollIntoViewIfNeeded();
+      await capture("members");
+    },
+  },
+  {
     name: "group-outsider",
     login: "finn",
     path: `${FLAT_PATH}/info`,
@@ -69,7 +103,6 @@ export const scenes: Scene[] = [
     path: FLAT_PATH,
     async play({ page, capture, press, waitForText, t }) {
       await waitForText("Who took my oat milk");
-      await capture("full");
       await page.getByText("garlic bread").click({ delay: 600 });
       await press(new RegExp(t("chats:menu.readBy")));
       await waitForText(t("groups:readBy.read", { total: 3 }));
@@ -85,6 +118,29 @@ export const scenes: Scene[] = [
       await capture("unverified");
       await press(t("groups:safetyNumber.verify"));
       await capture("verified");
+    },
+  },
+  {
+    name: "safety-number-changed",
+    login: "zara",
+    path: `/chats/${getPairId("zara", "noah")}`,
+    async prepare() {
+      const conversation = await writeConversation([ZARA, NOAH]);
+      await writeMessage(conversation, NOAH, "Picking up my new phone at four", { id: "phone" });
+    },
+    async play({ capture, press, waitForText, t }) {
+      await press(/^Noah Williams/);
+      await press(new RegExp(t("chats:menu.safetyNumber")));
+      await press(t("groups:safetyNumber.verify"));
+      await press(t("actions.back"));
+      await writeConversation([ZARA, createTestIdentity({ ...NOAH, deviceId: "noah-new-phone" })]);
+      await waitForText(t("groups:safetyNumber.changed"));
+      await capture("chat");
+      await press(t("groups:safetyNumber.compare"));
+      await capture("number");
+      await firestore.doc(`conversations/${getPairId("zara", "noah")}`).update({ deviceKeys: {} });
+      await waitForText(t("groups:safetyNumber.noKeys"));
+      await capture("no-keys");
     },
   },
 ];

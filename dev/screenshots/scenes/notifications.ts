@@ -4,6 +4,7 @@ import { i18n } from "@/locales/i18n";
 import { getPushBody } from "../../../functions/src/notifications/pushTexts";
 import { seedNotifications } from "../../seed/seedNotifications";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 /** Answers a poll of the stand-in gateway with one push. */
 function deliverPush(route: Route): Promise<void> {
@@ -30,6 +31,19 @@ export const scenes: Scene[] = [
       // The visit marked them as read.
       await page.goto("about:blank");
       await seedNotifications(Date.now());
+    },
+  },
+  {
+    name: "notifications-error",
+    login: "marcus",
+    path: "/notifications",
+    prepare: (page) => failListeners(page, "notifications"),
+    async play({ page, capture, press, waitForText, t }) {
+      await waitForText(t("actions.retry"));
+      await capture("full");
+      await holdListeners(page, /notifications/);
+      await press(t("actions.retry"));
+      await capture("loading");
     },
   },
   {
