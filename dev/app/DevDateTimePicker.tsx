@@ -20,6 +20,7 @@ function BrowserDateTimePicker({ label, value, onChange }: DateTimePickerProps) 
       <DateTimeButtons label={label} value={value} onPress={() => inputRef.current?.showPicker()} />
       <input
         ref={inputRef}
+        aria-hidden
         type="datetime-local"
         value={lightFormat(value, "yyyy-MM-dd'T'HH:mm")}
         onChange={({ target }) => target.value && onChange(new Date(target.value).getTime())}

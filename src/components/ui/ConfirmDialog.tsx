@@ -14,6 +14,8 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel", which is ambiguous when the action itself cancels something. */
+  dismissLabel?: string;
   /** Called after `onClose`. */
   onConfirm(): void;
   onClose(): void;
@@ -28,6 +30,7 @@ function OpenDialog({
   title,
   message,
   confirmLabel,
+  dismissLabel,
   onConfirm,
   onClose,
 }: Omit<ConfirmDialogProps, "isOpen">) {
@@ -68,7 +71,11 @@ function OpenDialog({
                 {message}
               </Text>
               <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
-              <Button label={t("actions.cancel")} variant="muted" onPress={onClose} />
+              <Button
+                label={dismissLabel ?? t("actions.cancel")}
+                variant="muted"
+                onPress={onClose}
+              />
             </ScrollView>
           </ThemeContext>
         </Modal>

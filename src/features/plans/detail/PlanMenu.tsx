@@ -48,6 +48,7 @@ export function PlanMenu({ plan, isActive }: { plan: Plan; isActive: boolean }) 
                 title: t("cancel.title"),
                 message: t("cancel.message"),
                 confirmLabel: t("cancel.confirm"),
+                dismissLabel: t("cancel.dismiss"),
                 onConfirm: cancellation.run,
               },
             }
