@@ -16,6 +16,8 @@ import { spacing } from "@/styles/metrics";
 
 /** On a narrower screen the avatar gives its room to the greeting. */
 const MIN_WIDTH_WITH_AVATAR = 360;
+/** The three buttons leave no room for larger titles. */
+const MAX_FONT_SCALE = 1.2;
 
 function getPartOfDay(time: number) {
   const hour = new Date(time).getHours();
@@ -45,10 +47,20 @@ export function FeedHeader() {
         </Touchable>
       )}
       <View style={styles.titles}>
-        <Text variant="caption" tone="onSurfaceCaption" numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="onSurfaceCaption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {university?.name}
         </Text>
-        <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {name ? t(`header.${partOfDay}`, { name }) : t("common:appName")}
         </Text>
       </View>

@@ -105,3 +105,13 @@ it("waits for a connection when a post that is not cached is opened offline", as
 
   expect(await app.findByText("Waiting for a connection")).toBeVisible();
 });
+
+it("offers the author of a hidden post no like and no comment", async () => {
+  const { app, post } = await openCommentedPost("maya");
+
+  await firestore.doc(`posts/${post.id}`).update({ hidden: true });
+
+  await app.findByText(/^This post was hidden/);
+  expect(app.queryByRole("button", { name: /^Like/ })).not.toBeOnTheScreen();
+  expect(app.queryByLabelText("Add a comment")).not.toBeOnTheScreen();
+});

@@ -70,7 +70,7 @@ function PostWithComments({ post }: { post: Post }) {
   const placeholder = (
     <ListPlaceholder state={comments} skeleton={<RowsSkeleton rowCount={2} />}>
       <Text tone="onSurfaceCaption" style={styles.section}>
-        {t("comments.empty")}
+        {t(post.hidden ? "comments.closed" : "comments.empty")}
       </Text>
     </ListPlaceholder>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 import { ALL_TIME_PERIOD } from "@domain/tokens/ranking";
 import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Button } from "@/components/ui/Button";
@@ -26,18 +27,20 @@ export function RankingList({ period }: { period: string }) {
         <LoadingPlaceholder failureReason={failureReason} skeleton={<RankingSkeleton />} />
       )}
       {scores?.length === 0 && (
-        <EmptyState
-          icon="ranking"
-          accent="violet"
-          title={t(period === ALL_TIME_PERIOD ? "ranking.emptyAllTime" : "ranking.emptyWeek")}
-          message={t("ranking.emptyMessage")}
-        >
-          <Button
-            size="small"
-            label={t("history.howToEarn")}
-            onPress={() => navigation.navigate("TokenHistory")}
-          />
-        </EmptyState>
+        <ScrollView contentContainerStyle={styles.empty}>
+          <EmptyState
+            icon="ranking"
+            accent="violet"
+            title={t(period === ALL_TIME_PERIOD ? "ranking.emptyAllTime" : "ranking.emptyWeek")}
+            message={t("ranking.emptyMessage")}
+          >
+            <Button
+              size="small"
+              label={t("history.howToEarn")}
+              onPress={() => navigation.navigate("TokenHistory")}
+            />
+          </EmptyState>
+        </ScrollView>
       )}
       {scores && scores.length > 0 && (
         <>
@@ -77,3 +80,5 @@ function RankingSkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { MINUTE_MS } from "@domain/time";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
@@ -22,13 +23,11 @@ export function TokenHistoryScreen({ navigation }: ScreenProps<"TokenHistory">) 
   const paddingBottom = useBottomInset();
   const source = getTokenEventSource(useSession());
   const { items: events, failureReason, nextPage, reload } = usePagedItems(source);
-  const isLoading = (events === undefined && failureReason === null) || nextPage.isPending;
 
   return (
     <Screen>
       <Header title={t("history.title")} />
       <OfflineNotice />
-      <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
       <FlashList
         data={events}
         keyExtractor={(event) => event.id}
@@ -40,9 +39,14 @@ export function TokenHistoryScreen({ navigation }: ScreenProps<"TokenHistory">) 
             caption={`${formatDay(createdAt, now)} · ${formatDate(createdAt, "time")}`}
           />
         )}
-        ListHeaderComponent={TokenSummary}
+        ListHeaderComponent={
+          <>
+            <TokenSummary />
+            <FailureNotice reason={failureReason} onRetry={reload} hasGutter />
+          </>
+        }
         ListEmptyComponent={
-          events && (
+          events ? (
             <EmptyState icon="tokens" accent="lime" title={t("history.empty")}>
               <Button
                 size="small"
@@ -50,16 +54,22 @@ export function TokenHistoryScreen({ navigation }: ScreenProps<"TokenHistory">) 
                 onPress={() => navigation.navigate("Composer")}
               />
             </EmptyState>
+          ) : (
+            <LoadingPlaceholder
+              failureReason={failureReason}
+              skeleton={<RowsSkeleton rowCount={3} />}
+            />
           )
         }
         ListFooterComponent={
-          isLoading ? (
+          nextPage.isPending ? (
             <RowsSkeleton rowCount={3} />
           ) : (
             <FailureNotice reason={nextPage.failureReason} onRetry={nextPage.run} hasGutter />
           )
         }
         contentContainerStyle={{ paddingBottom }}
+        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={nextPage.run}
         refreshing={false}
         onRefresh={reload}

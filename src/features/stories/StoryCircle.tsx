@@ -32,7 +32,7 @@ export function StoryCircle({
         variant={ring === "unseen" ? "captionStrong" : "caption"}
         tone={ring === "seen" ? "onSurfaceCaption" : "onSurface"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
       >
         {name}
       </Text>

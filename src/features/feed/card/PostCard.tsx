@@ -51,11 +51,13 @@ export function PostCard(props: PostCardProps) {
         ground={isTextOnMedia ? "media" : "surface"}
         onOpen={isExpanded ? undefined : onPressComments}
       />
-      <PostActions
-        post={post}
-        variant={isTextOnMedia ? "media" : "muted"}
-        onPressComments={onPressComments}
-      />
+      {!post.hidden && (
+        <PostActions
+          post={post}
+          variant={isTextOnMedia ? "media" : "muted"}
+          onPressComments={onPressComments}
+        />
+      )}
     </>
   );
 
@@ -101,8 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   media: { justifyContent: "space-between", backgroundColor: colors.surfaceVariant },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  topScrim: { paddingBottom: spacing.xxl },
-  bottomScrim: { paddingTop: spacing.xxl + spacing.gutter },
+  topScrim: { paddingBottom: 0 },
+  bottomScrim: { paddingTop: 0 },
   header: {
     flexDirection: "row",
     alignItems: "center",

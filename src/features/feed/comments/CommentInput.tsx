@@ -1,6 +1,6 @@
 import { useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { commentTextSchema, MAX_COMMENT_LENGTH } from "@domain/feed/comment";
 import { SuspensionNotice } from "@/components/people/SuspensionNotice";
 import { DiscardGuard } from "@/components/ui/DiscardGuard";
@@ -10,6 +10,7 @@ import { useSession } from "@/hooks/contexts";
 import { useIsSuspended } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import { playImpactHaptic } from "@/services/haptics";
+import { spacing } from "@/styles/metrics";
 import { queueComment } from "./commentStore";
 
 interface CommentInputProps {
@@ -32,7 +33,12 @@ export function CommentInput({ postId, inputRef, onQueued }: CommentInputProps) 
     onQueued();
   });
 
-  if (isSuspended) return <SuspensionNotice />;
+  if (isSuspended)
+    return (
+      <View style={styles.notice}>
+        <SuspensionNotice />
+      </View>
+    );
   return (
     <>
       <DiscardGuard hasUnsavedInput={hasText} />
@@ -50,3 +56,5 @@ export function CommentInput({ postId, inputRef, onQueued }: CommentInputProps) 
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingTop: spacing.sm } });

@@ -96,14 +96,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.mediaControl,
   },
-  // The buttons overlap the clear end of the scrim, and line up with the menu button.
+  // The buttons overlap the fade of the scrim, and line up with the menu button.
   actions: {
     zIndex: 1,
     alignSelf: "flex-end",
     marginRight: spacing.gutter,
-    marginBottom: spacing.md - 2 * spacing.xxl,
+    marginBottom: spacing.md,
   },
-  details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 * spacing.xxl },
+  details: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   authorRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
   // The track's touch target is taller than it looks.
   track: { flexDirection: "row", marginVertical: -spacing.md },

@@ -70,7 +70,7 @@ export function FeaturedPlanCard({ plan, position }: { plan: Plan; position: Coo
 const useStyles = createThemedStyles((colors) => ({
   card: { minHeight: 232, marginHorizontal: spacing.gutter, borderRadius: radii.media },
   banner: { flexGrow: 1, padding: spacing.gutter, paddingBottom: spacing.md },
-  place: { flexDirection: "row", gap: spacing.xs },
+  place: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flex: 1 },
   footer: {
     minHeight: sizes.touchTarget,

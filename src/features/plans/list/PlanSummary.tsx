@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PlanDetails } from "@domain/plans/plan";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 import { CategoryTile } from "../CategoryTile";
+
+/** With less room, on a narrow phone or with large text, the tag wraps below the texts. */
+const MIN_TEXT_WIDTH = 150;
 
 interface PlanSummaryProps {
   details: PlanDetails;
@@ -16,11 +19,12 @@ interface PlanSummaryProps {
 
 /** The content of a list row, for a stored plan and for a queued one. */
 export function PlanSummary({ details, timeCaption, placeCaption, children }: PlanSummaryProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.summary}>
       <CategoryTile category={details.category} size={64} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="captionStrong" tone="link">
             {timeCaption}
           </Text>
@@ -39,7 +43,6 @@ export function PlanSummary({ details, timeCaption, placeCaption, children }: Pl
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  // On a narrow phone the tag wraps below the texts.
   content: {
     flex: 1,
     flexDirection: "row",
@@ -47,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 /** The surface around a `PlanSummary`. */

@@ -36,7 +36,6 @@ export function PlansScreen() {
           label={t("actions.create")}
           isDisabled={isSuspended}
           onPress={() => navigation.navigate("PlanForm")}
-          style={styles.createButton}
         />
       </Header>
       <PlanFilterChips filter={filter} hasLocationPermission={isPermitted} onChange={setFilter} />
@@ -66,6 +65,5 @@ export function PlansScreen() {
 }
 
 const styles = StyleSheet.create({
-  createButton: { maxWidth: "60%" },
   content: { flex: 1, paddingTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getOpeningStory, type StoryCursor } from "@domain/stories/playback";
+import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { MediaScreen } from "@/components/media/MediaScreen";
 import { MediaSpinner } from "@/components/media/MediaSpinner";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -44,10 +45,15 @@ export function StoryViewerScreen({ route, navigation }: ScreenProps<"StoryViewe
           message={t("gone.message")}
         />
       )}
-      {!groups && failureReason === null && (
-        <View style={styles.fill}>
-          <MediaSpinner />
-        </View>
+      {!groups && (
+        <LoadingPlaceholder
+          failureReason={failureReason}
+          skeleton={
+            <View style={styles.fill}>
+              <MediaSpinner />
+            </View>
+          }
+        />
       )}
     </StatusScreen>
   );
