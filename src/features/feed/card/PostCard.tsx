@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 import type { Post } from "@domain/feed/post";
 import { getAspectRatio } from "@domain/media/mediaReference";
+import { Scrim } from "@/components/media/Scrim";
 import { radii, spacing } from "@/styles/metrics";
 import { createThemedStyles } from "@/styles/theme";
 import { PhotoCarousel } from "./PhotoCarousel";
@@ -9,7 +10,6 @@ import { PostAuthor } from "./PostAuthor";
 import { PostMenu } from "./PostMenu";
 import { PostText } from "./PostText";
 import { PostVideo } from "./PostVideo";
-import { Scrim } from "./Scrim";
 
 // Width over height. Wider media is cropped to a square, which leaves room for the text on it.
 const MIN_ASPECT_RATIO = 0.8;

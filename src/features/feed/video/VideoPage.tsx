@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import type { Post } from "@domain/feed/post";
+import { Scrim } from "@/components/media/Scrim";
 import { VideoPlayer } from "@/components/media/VideoPlayer";
 import { VideoSeekBar } from "@/components/media/VideoSeekBar";
 import type { PlaybackHandle } from "@/components/media/VideoSurface";
@@ -17,7 +18,6 @@ import { PostActions } from "../card/PostActions";
 import { PostAuthor } from "../card/PostAuthor";
 import { PostMenu } from "../card/PostMenu";
 import { PostText } from "../card/PostText";
-import { Scrim } from "../card/Scrim";
 import { getFeedList } from "../postLists";
 
 interface VideoPageProps {

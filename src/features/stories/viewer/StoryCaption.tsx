@@ -1,13 +1,12 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Post } from "@domain/feed/post";
+import { Scrim } from "@/components/media/Scrim";
 import { Button } from "@/components/ui/Button";
 import { LinkedText } from "@/components/ui/LinkedText";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { darkColors } from "@/styles/colors";
 import { sizes, spacing } from "@/styles/metrics";
 import { isStatement } from "./StoryContent";
 
@@ -28,10 +27,7 @@ export function StoryCaption({
   return (
     <>
       {mediaType !== "none" && text !== "" && (
-        <LinearGradient
-          colors={[darkColors.transparent, darkColors.scrim, darkColors.scrim]}
-          style={styles.scrim}
-        >
+        <Scrim edge="bottom" style={styles.scrim}>
           <Touchable
             accessibilityHint={t("viewer.readAll")}
             onPress={openText}
@@ -41,7 +37,7 @@ export function StoryCaption({
               {text}
             </Text>
           </Touchable>
-        </LinearGradient>
+        </Scrim>
       )}
       {mediaType === "none" && !isStatement(text) && (
         <Button
@@ -60,7 +56,7 @@ export function StoryCaption({
 }
 
 const styles = StyleSheet.create({
-  scrim: { padding: spacing.gutter, paddingTop: spacing.xxl * 2, pointerEvents: "box-none" },
+  scrim: { padding: spacing.gutter, paddingTop: 0 },
   caption: { minHeight: sizes.touchTarget, justifyContent: "center" },
   readAll: { alignSelf: "center", marginBottom: spacing.gutter },
   fullText: { padding: spacing.gutter },

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
@@ -7,6 +6,7 @@ import type { PlaybackPosition } from "@domain/stories/playback";
 import { MINUTE_MS } from "@domain/time";
 import { PauseButton, SoundButton } from "@/components/media/PlaybackButtons";
 import { ProgressTrack } from "@/components/media/ProgressTrack";
+import { Scrim } from "@/components/media/Scrim";
 import { UserAvatar } from "@/components/people/UserAvatar";
 import { BackButton } from "@/components/ui/Header";
 import { Text } from "@/components/ui/Text";
@@ -14,7 +14,6 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useNow } from "@/hooks/useNow";
 import { useDisplayName } from "@/hooks/useUser";
 import { formatAge } from "@/locales/formatTime";
-import { darkColors } from "@/styles/colors";
 import { sizes, spacing } from "@/styles/metrics";
 
 interface StoryHeaderProps {
@@ -33,11 +32,7 @@ export function StoryHeader({ position, progress, ...controls }: StoryHeaderProp
   const name = useDisplayName(story.authorId);
   const age = formatAge(story.createdAt, useNow(MINUTE_MS));
   return (
-    <LinearGradient
-      colors={[darkColors.scrim, darkColors.backdrop, darkColors.transparent]}
-      locations={[0, 0.55, 1]}
-      style={styles.header}
-    >
+    <Scrim edge="top" style={styles.header}>
       <View
         accessible
         aria-label={t("viewer.position", { position: index + 1, total: storyCount })}
@@ -69,17 +64,12 @@ export function StoryHeader({ position, progress, ...controls }: StoryHeaderProp
         <PauseButton {...controls} variant="plain" />
         <BackButton icon="close" />
       </View>
-    </LinearGradient>
+    </Scrim>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.sm,
-    paddingTop: spacing.gutter,
-    paddingBottom: spacing.xxl * 2,
-    pointerEvents: "box-none",
-  },
+  header: { gap: spacing.sm, paddingTop: spacing.gutter },
   segments: { flexDirection: "row", gap: spacing.xs, paddingHorizontal: spacing.gutter },
   row: {
     flexDirection: "row",
