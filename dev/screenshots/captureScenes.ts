@@ -31,6 +31,12 @@ async function loadScenes(): Promise<Scene[]> {
 function createSceneContext(page: Page, scene: Scene, variantName: VariantName): SceneContext {
   const waitForImages = trackPendingImages(page);
 
+  async function waitUntilSettled(): Promise<void> {
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitForImages();
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  }
+
   async function saveScreenshot(fileName: string): Promise<void> {
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/${fileName}.png` });
@@ -41,9 +47,7 @@ function createSceneContext(page: Page, scene: Scene, variantName: VariantName):
     t: i18n.t,
     async capture(stateName) {
       const baseName = `${scene.name}-${stateName}`;
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      await waitForImages();
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitUntilSettled();
       if (variantName === "narrow") return saveScreenshot(`${baseName}-narrow`);
 
       await saveScreenshot(`${baseName}-light`);
@@ -63,7 +67,10 @@ function createSceneContext(page: Page, scene: Scene, variantName: VariantName):
       await findByRole("button").or(findByRole("tab")).or(findByRole("link")).last().click();
     },
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
-    setOnline: (isOnline) => page.context().setOffline(!isOnline),
+    async setOnline(isOnline) {
+      if (!isOnline) await waitUntilSettled();
+      await page.context().setOffline(!isOnline);
+    },
   };
 }
 

@@ -23,8 +23,9 @@ function listFriendships(requests: Record<string, string[]>, state: string, crea
 
 export async function seedFriendships(now: number): Promise<void> {
   const batch = firestore.batch();
+  const accepted = listFriendships(ACCEPTED_REQUESTS, "accepted", now - 40 * DAY_MS);
   for (const { requesterId, handle, state, createdAt } of [
-    ...listFriendships(ACCEPTED_REQUESTS, "accepted", now - 40 * DAY_MS),
+    ...accepted,
     ...listFriendships(PENDING_REQUESTS, "pending", now - 3 * HOUR_MS),
   ]) {
     const userIds = [requesterId, handle].sort();
@@ -36,6 +37,13 @@ export async function seedFriendships(now: number): Promise<void> {
       state,
       createdAt: Timestamp.fromMillis(createdAt),
     });
+  }
+  // With the counts already right, the concurrent `countFriends` triggers write nothing. Their writes
+  // would contend for locks, and the emulator does not retry a failed trigger.
+  const friendIds = accepted.flatMap(({ requesterId, handle }) => [requesterId, handle]);
+  for (const userId of new Set(friendIds)) {
+    const friendCount = friendIds.filter((friendId) => friendId === userId).length;
+    batch.update(firestore.doc(`profiles/${userId}`), { friendCount });
   }
   await batch.commit();
 }

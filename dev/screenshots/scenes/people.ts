@@ -108,6 +108,10 @@ export const scenes: Scene[] = [
     path: "/people/priya",
     async play({ capture, page, press, waitForText, t }) {
       await waitForText("priyabuilds.example");
+      await page
+        .getByRole("button", { name: /^Studio deadline/ })
+        .last()
+        .waitFor();
       await capture("full");
       await press(t("actions.more"));
       await capture("menu");

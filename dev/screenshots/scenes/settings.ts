@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
       await capture("full");
       await pressRow(t("settings:profileVisibility.title"));
       await capture("choices");
-      await pressRow(t("settings:profileVisibility.options.university.caption"));
+      await pressRow(t("settings:profileVisibility.options.private.caption"));
 
       await pressRow(t("settings:devices.title"));
       await waitForText(t("settings:devices.emptyTitle"));
