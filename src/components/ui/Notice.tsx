@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: "72%",
+    flexBasis: "62%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { getFriendStatus } from "@domain/friends/friendStatus";
 import { SuspensionNotice } from "@/components/people/SuspensionNotice";
+import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup, ListRow } from "@/components/ui/ListRow";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
@@ -12,19 +13,26 @@ import { useAccount } from "@/hooks/useAccount";
 import { useRemoteValue } from "@/hooks/useRemoteValue";
 import { getRemoteFriendships } from "@/services/relationships/friendships";
 import { EditProfileButton } from "./EditProfileButton";
+import { LoadingProfile } from "./LoadingProfile";
 import { ProfileCover } from "./ProfileCover";
-import { ProfileFrame, ProfileSkeleton } from "./ProfileFrame";
+import { ProfileFrame } from "./ProfileFrame";
 import { ProfileStats } from "./ProfileStats";
 import { ProfileSummary } from "./ProfileSummary";
 import { useProfile } from "./useProfile";
 
 export function OwnProfileScreen() {
-  const { t } = useTranslation("people");
+  const { t } = useTranslation(["people", "common"]);
   const navigation = useNavigation();
   const bottomInset = useTabBarInset();
   const { user, profile, failureReason, reload } = useProfile(useSession().userId);
+  const openSettings = () => navigation.navigate("Settings");
   if (!user) {
-    return <ProfileSkeleton leading="none" failureReason={failureReason} onRetry={reload} />;
+    const header = (
+      <Header leading="none" title={t("common:tabs.Profile")}>
+        <IconButton icon="settings" label={t("profile.settings")} onPress={openSettings} />
+      </Header>
+    );
+    return <LoadingProfile header={header} failureReason={failureReason} onRetry={reload} />;
   }
 
   const header = (
@@ -40,7 +48,7 @@ export function OwnProfileScreen() {
           icon="settings"
           variant="media"
           label={t("profile.settings")}
-          onPress={() => navigation.navigate("Settings")}
+          onPress={openSettings}
         />
       </ProfileCover>
       <ProfileSummary user={user} profile={profile} action={<EditProfileButton />}>

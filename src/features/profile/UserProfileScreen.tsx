@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { idSchema } from "@domain/schemas";
-import { BackButton } from "@/components/ui/Header";
+import { BackButton, Header } from "@/components/ui/Header";
 import { FailureNotice, OfflineNotice } from "@/components/ui/Notice";
 import { useBottomInset } from "@/components/ui/Screen";
 import { PostGrid } from "@/features/feed/PostGrid";
@@ -9,9 +9,10 @@ import { useSession } from "@/hooks/contexts";
 import type { ScreenProps } from "@/navigation/routes";
 import { spacing } from "@/styles/metrics";
 import { EditProfileButton } from "./EditProfileButton";
+import { LoadingProfile } from "./LoadingProfile";
 import { ProfileActions, ProfileMenu } from "./ProfileActions";
 import { ProfileCover } from "./ProfileCover";
-import { ProfileFrame, ProfileSkeleton } from "./ProfileFrame";
+import { ProfileFrame } from "./ProfileFrame";
 import { ProfileStats } from "./ProfileStats";
 import { ProfileSummary } from "./ProfileSummary";
 import { LockedProfileCard, MissingProfile } from "./UnavailableProfile";
@@ -31,7 +32,7 @@ function UserProfile({ userId }: { userId: string }) {
   const { user, profile, isLocked, failureReason, reload } = useProfile(userId);
   if (user === null) return <MissingProfile userId={userId} />;
   if (user === undefined) {
-    return <ProfileSkeleton leading="back" failureReason={failureReason} onRetry={reload} />;
+    return <LoadingProfile header={<Header />} failureReason={failureReason} onRetry={reload} />;
   }
 
   const header = (

@@ -32,7 +32,11 @@ export function LinkedDevicesScreen() {
       {!devices && (
         <LoadingPlaceholder
           failureReason={failureReason}
-          skeleton={<RowsSkeleton rowCount={3} />}
+          skeleton={
+            <ListGroup>
+              <RowsSkeleton rowCount={3} />
+            </ListGroup>
+          }
         />
       )}
       <Notice icon="locked" message={t("devices.explanation", { maxCount: MAX_DEVICE_COUNT })} />

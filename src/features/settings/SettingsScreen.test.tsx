@@ -118,6 +118,15 @@ it("explains what data is used and shared", async () => {
   expect(await app.findByText("Chats are end-to-end encrypted")).toBeOnTheScreen();
 });
 
+it("opens when the user's profile is not cached", async () => {
+  const maya = await createTestUser(await createTestUniversity());
+  const app = await renderApp(maya, { isOnline: false });
+
+  await openSettingsScreen(app);
+
+  expect(await app.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+});
+
 describe("sign-out", () => {
   async function signOut(app: TestApp) {
     await app.press("Sign out");

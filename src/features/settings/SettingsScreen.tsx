@@ -62,7 +62,14 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           <PreferencesGroup settings={settings} onChange={change.run} />
         </>
       ) : (
-        <LoadingPlaceholder failureReason={failureReason} skeleton={<RowsSkeleton />} />
+        <LoadingPlaceholder
+          failureReason={failureReason}
+          skeleton={
+            <ListGroup>
+              <RowsSkeleton />
+            </ListGroup>
+          }
+        />
       )}
       <ListGroup caption={t("groups.account")}>
         <ListRow

@@ -29,7 +29,9 @@ export function CodeInput({ code, error, onChangeCode }: CodeInputProps) {
                 error !== undefined && styles.invalid,
               ]}
             >
-              <Text variant="title">{code[index]}</Text>
+              <Text variant="statement" maxFontSizeMultiplier={1.5}>
+                {code[index]}
+              </Text>
             </View>
           ))}
         </View>
