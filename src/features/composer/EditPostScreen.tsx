@@ -44,7 +44,7 @@ function EditForm({ post }: { post: Post }) {
   return (
     <KeyboardScreen>
       <DiscardGuard hasUnsavedInput={isChanged && !isSaved} />
-      <Header leading="close" title={t("post.edit")}>
+      <Header leading="close" title={t("common:actions.edit")}>
         <Button
           size="small"
           label={t("common:actions.save")}
