@@ -1,5 +1,6 @@
 import { fireEvent } from "@testing-library/react-native";
 import { getCurrentPositionAsync, getForegroundPermissionsAsync } from "expo-location";
+import { RefreshControl } from "react-native";
 import { DAY_MS } from "@domain/time";
 import { createTestBlock, createTestCampus } from "../../../../test/support/factories";
 import { createTestPlan } from "../../../../test/support/planFactories";
@@ -95,4 +96,17 @@ it("explains Near me when the phone has no position", async () => {
   await app.press("Near me");
 
   expect(await app.findByText(/Can't find your position/)).toBeOnTheScreen();
+});
+
+it("measures distances from the phone's new position on pull to refresh", async () => {
+  const { maya, tomas } = await createTestCampus();
+  await createTestPlan(tomas, createPinAt(400));
+  const app = await openPlansTab(maya);
+  await app.findByText(/400\sm/);
+  const coords = { latitude: createPinAt(300).lat, longitude: 0 };
+  jest.mocked(getCurrentPositionAsync).mockResolvedValue({ coords });
+
+  fireEvent(app.UNSAFE_getAllByType(RefreshControl).at(-1), "refresh");
+
+  expect(await app.findByText(/100\sm/)).toBeOnTheScreen();
 });
