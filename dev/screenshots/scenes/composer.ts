@@ -1,5 +1,4 @@
 import type { Route } from "playwright-core";
-import { firestore } from "../../../functions/src/core/firebase";
 import { drawCafe, drawLibrary } from "../../seed/pictures/indoors";
 import { drawTowerAtNight } from "../../seed/pictures/outdoors";
 import type { Scene, SceneContext } from "../scene";
@@ -49,27 +48,16 @@ export const scenes: Scene[] = [
       await press(t("feed:composer.submit"));
       await waitForText(t("feed:pending.post.sending"));
       await capture("uploading");
+      await press(t("feed:pending.cancel"));
+      await capture("cancelled");
       await page.route(UPLOAD_URL, (route) => route.abort());
       await Promise.all(heldRoutes.map((route) => route.abort()));
+      await press(t("actions.retry"));
       await waitForText(t("feed:pending.post.failed"));
       await capture("failed");
       await setOnline(false);
       await press(t("actions.retry"));
       await capture("waiting");
-    },
-  },
-  {
-    name: "composer-suspended",
-    login: "elena",
-    async play({ capture, press, t }) {
-      const account = firestore.doc("accounts/elena");
-      await press(t("feed:header.newPost"));
-      await account.update({ status: "suspended" });
-      try {
-        await capture("full");
-      } finally {
-        await account.update({ status: "active" });
-      }
     },
   },
 ];

@@ -1,16 +1,20 @@
 import type { Page } from "playwright-core";
+import { DAY_MS } from "@domain/time";
 import { firestore } from "../../../functions/src/core/firebase";
 import { createTestPost } from "../../../test/support/feedFactories";
 import { getSeededIdentity } from "../../seed/students";
+import { playWhileSuspended } from "../playWhileSuspended";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 const NEW_POST_ID = "post-liwei-umbrella";
-const PICTURE_LOAD_MS = 2000;
+const HIDDEN_POST_ID = "post-maya-hidden";
+const SETTLE_DELAY_MS = 1000;
 
 async function scrollList(page: Page, distance: number): Promise<void> {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, distance);
-  await page.waitForTimeout(PICTURE_LOAD_MS);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 export const scenes: Scene[] = [
@@ -18,8 +22,9 @@ export const scenes: Scene[] = [
     name: "feed",
     login: "maya",
     async play({ page, capture, press, waitForText, setOnline, t }) {
-      await waitForText("Studio deadline survived");
-      await page.waitForTimeout(PICTURE_LOAD_MS);
+      await waitForText("Priya Nair");
+      await waitForText("Tomás");
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       await capture("full");
       await scrollList(page, 700);
       await capture("video");
@@ -34,6 +39,7 @@ export const scenes: Scene[] = [
       await scrollList(page, 1000);
       await capture("new-posts");
       await firestore.doc(`posts/${NEW_POST_ID}`).delete();
+      await page.getByText(t("feed:newPosts")).waitFor({ state: "hidden" });
 
       await setOnline(false);
       await scrollList(page, 700);
@@ -51,6 +57,72 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "feed-unloaded",
+    login: "maya",
+    prepare: (page) => holdListeners(page, /%2Fposts%2F/),
+    async play({ capture, waitForText, setOnline }) {
+      await waitForText("Northfield University");
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+    },
+  },
+  {
+    name: "feed-failed",
+    login: "maya",
+    async prepare(page) {
+      for (const collectionId of ["feedEntries", "commentEntries", "savedPosts"]) {
+        await failListeners(page, collectionId);
+      }
+    },
+    async play({ page, capture, waitForText, t }) {
+      await waitForText(t("actions.retry"));
+      await capture("list");
+      await page.goto("/posts/post-jonas-labcoat");
+      await waitForText(t("actions.retry"));
+      await capture("comments");
+      await page.goto("/saved");
+      await waitForText(t("actions.retry"));
+      await capture("saved");
+    },
+  },
+  {
+    name: "feed-suspended",
+    login: "maya",
+    play: ({ capture, press, waitForText, t }) =>
+      playWhileSuspended("maya", async () => {
+        await waitForText("Studio deadline survived");
+        await capture("list");
+        await press(/^Studio deadline survived/);
+        await waitForText("Proud of you");
+        await capture("post");
+        await press(t("actions.back"));
+        await press(t("feed:header.newPost"));
+        await capture("composer");
+      }),
+  },
+  {
+    name: "feed-hidden-post",
+    login: "maya",
+    path: `/posts/${HIDDEN_POST_ID}`,
+    async prepare() {
+      await createTestPost(getSeededIdentity("maya"), {
+        id: HIDDEN_POST_ID,
+        text: "Selling last year's exam answers, message me",
+        hidden: true,
+        createdAt: Date.now() - 30 * DAY_MS,
+      });
+    },
+    async play({ capture, waitForText, t }) {
+      try {
+        await waitForText(t("feed:post.hidden"));
+        await capture("author");
+      } finally {
+        await firestore.doc(`posts/${HIDDEN_POST_ID}`).delete();
+      }
+    },
+  },
+  {
     name: "feed-post",
     login: "maya",
     path: "/posts/post-priya-tower",
@@ -60,6 +132,8 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await page.getByLabel(t("feed:comments.input")).fill("Framing this one.");
       await press(t("actions.send"));
+      await waitForText(t("feed:comments.sending"));
+      await scrollList(page, 1000);
       await capture("pending-comment");
     },
   },
@@ -72,6 +146,10 @@ export const scenes: Scene[] = [
       await capture("no-comments");
       await press(t("feed:post.options"));
       await capture("menu");
+      await press(t("feed:post.delete"));
+      await capture("delete");
+      await press(t("actions.cancel"));
+      await press(t("feed:post.options"));
       await press(t("feed:post.edit"));
       await capture("edit");
     },
@@ -89,12 +167,14 @@ export const scenes: Scene[] = [
     name: "feed-video",
     login: "maya",
     path: "/posts/post-kwame-gig",
-    async play({ page, capture, press, t }) {
+    async play({ page, capture, press, waitForText, t }) {
       await press(t("feed:video.open"));
       const pauseButton = page.getByRole("button", { name: t("media:viewer.pause") }).first();
       await page.locator("video:visible").first().waitFor();
       await capture("playing");
       await pauseButton.click();
+      await page.getByRole("slider").first().click();
+      await waitForText(/^0:0[34] \/ 0:08$/);
       await capture("paused");
     },
   },
@@ -102,9 +182,8 @@ export const scenes: Scene[] = [
     name: "feed-saved",
     login: "maya",
     path: "/saved",
-    async play({ page, capture, waitForText }) {
+    async play({ capture, waitForText }) {
       await waitForText("Proof by induction");
-      await page.waitForTimeout(PICTURE_LOAD_MS);
       await capture("full");
     },
   },

@@ -16,6 +16,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "media-viewer-unreachable",
+    login: "maya",
+    path: "/posts/post-priya-tower",
+    prepare: async (page) =>
+      void (await page.route("**/media/**/full-*", (route) => route.abort())),
+    async play({ page, capture, press, t }) {
+      await press(t("feed:post.photo", { position: 1, total: 1 }));
+      await capture("loading");
+      await page.getByText(t("media:tapToReload")).filter({ visible: true }).last().waitFor();
+      await capture("failed");
+      await press(t("actions.close"));
+      await capture("post");
+    },
+  },
+  {
     name: "media-viewer-video",
     login: "tomas",
     path: `/chats/${getPairId("maya", "tomas")}`,

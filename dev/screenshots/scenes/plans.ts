@@ -1,7 +1,9 @@
 import type { Page } from "playwright-core";
 import { firestore } from "../../../functions/src/core/firebase";
 import { NORTHFIELD } from "../../seed/students";
+import { playWhileSuspended } from "../playWhileSuspended";
 import type { Scene, SceneContext } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 async function grantLocation(page: Page): Promise<void> {
   const { lat: latitude, lng: longitude } = NORTHFIELD.campusCenter;
@@ -81,7 +83,7 @@ export const scenes: Scene[] = [
       await capture("menu");
       await press(t("plans:cancel.label"));
       await capture("cancel");
-      await press(t("actions.cancel"));
+      await press(t("plans:cancel.dismiss"));
       await press(t("actions.more"));
       await press(t("plans:actions.edit"));
       await capture("edit");
@@ -100,10 +102,13 @@ export const scenes: Scene[] = [
       await capture("list");
       await setOnline(false);
       await press(t("plans:filters.going"));
-      await capture("loading");
+      await capture("offline");
       await press(t("plans:filters.all"));
       await press(t("plans:actions.create"));
       await capture("form");
+      await press(t("plans:form.create.submit"));
+      await waitForText(t("plans:form.hasIssues"));
+      await capture("form-invalid");
       await page.getByLabel(t("plans:form.title"), { exact: true }).fill("Sunrise swim");
       await page.getByLabel(t("plans:form.placeName"), { exact: true }).fill("Boathouse jetty");
       await press(t("plans:categories.sport"));
@@ -125,14 +130,38 @@ export const scenes: Scene[] = [
       await press(t("plans:form.create.submit"));
       await waitForText(t("plans:status.queued"));
       // A suspension makes the rules deny the queued plan.
-      const account = firestore.doc("accounts/marcus");
-      await account.update({ status: "suspended" });
-      try {
+      await playWhileSuspended("marcus", async () => {
         await setOnline(true);
         await waitForText(t("plans:status.draft"));
         await capture("suspended");
+      });
+    },
+  },
+  {
+    name: "plans-unloaded",
+    login: "maya",
+    path: "/plans",
+    prepare: (page) => failListeners(page, "planEntries"),
+    async play({ capture, page, press, waitForText, t }) {
+      await waitForText(t("actions.retry"));
+      await capture("failed");
+      await holdListeners(page, /planEntries/);
+      await press(t("actions.retry"));
+      await capture("loading");
+    },
+  },
+  {
+    name: "plans-hidden",
+    login: "maya",
+    path: "/plans/bouldering",
+    async play({ capture, waitForText, t }) {
+      const plan = firestore.doc("plans/bouldering");
+      await plan.update({ hidden: true });
+      try {
+        await waitForText(t("plans:detail.hidden"));
+        await capture("detail");
       } finally {
-        await account.update({ status: "active" });
+        await plan.update({ hidden: false });
       }
     },
   },

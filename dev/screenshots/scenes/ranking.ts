@@ -4,6 +4,7 @@ import { firestore } from "../../../functions/src/core/firebase";
 import { rebuildLeaders } from "../../../functions/src/tokens/scores";
 import { LAKESIDE } from "../../seed/students";
 import type { Scene, SceneContext } from "../scene";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 const AWARD_INTERVAL_MS = 1000;
 
@@ -38,6 +39,22 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "ranking-unloaded",
+    login: "maya",
+    path: "/ranking",
+    prepare: (page) => failListeners(page, "tokenEvents"),
+    async play({ capture, page, press, waitForText, t }) {
+      await press(t("tokens:history.title"));
+      await waitForText(t("actions.retry"));
+      await page.getByText(t("actions.retry")).scrollIntoViewIfNeeded();
+      await capture("history-failed");
+      await press(t("actions.back"));
+      await holdListeners(page, /rankings/);
+      await press(t("tokens:ranking.allTime"));
+      await capture("loading");
+    },
+  },
+  {
     name: "ranking-small",
     login: "elena",
     path: "/ranking",
@@ -51,7 +68,7 @@ export const scenes: Scene[] = [
       await capture("empty").finally(() => rebuildLeaders(ranking));
       await setOnline(false);
       await press(t("tokens:ranking.allTime"));
-      await capture("offline-loading");
+      await capture("offline");
     },
   },
 ];

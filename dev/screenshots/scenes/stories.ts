@@ -1,5 +1,6 @@
 import { firestore } from "../../../functions/src/core/firebase";
 import type { Scene, SceneContext } from "../scene";
+import { failListeners } from "../sceneListeners";
 
 const VIEWER_ID = "priya";
 
@@ -61,6 +62,13 @@ export const scenes: Scene[] = [
     }),
     prepare: async (page) =>
       void (await page.route("**/media/**/full-*", (route) => route.abort())),
+  },
+  {
+    ...createViewerScene("unloaded", "tomas", async ({ capture, waitForText, t }) => {
+      await waitForText(t("actions.retry"));
+      await capture("failed");
+    }),
+    prepare: (page) => failListeners(page, "feedEntries"),
   },
   {
     name: "story-own",
