@@ -2,12 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { CallKind } from "@domain/calls/call";
 import { getPartnerId, type Conversation } from "@domain/chats/conversation";
-import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/hooks/contexts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { spacing } from "@/styles/metrics";
-import { useEnterCall, useLiveCall, useOngoingCall } from "./useCalls";
+import { useEnterCall, useOngoingCall } from "./useCalls";
 
 interface CallButtonsProps {
   conversation: Conversation;
@@ -20,24 +19,12 @@ export function CallButtons({ conversation, isRestricted }: CallButtonsProps) {
   const { t } = useTranslation("calls");
   const { id: conversationId, title } = conversation;
   const partnerId = getPartnerId(conversation, useSession().userId);
-  const liveCall = useLiveCall(partnerId === null ? conversationId : null);
   const ongoingCall = useOngoingCall();
   const isOnline = useIsOnline();
   const enterCall = useEnterCall();
   const isDisabled = !isOnline || isRestricted || ongoingCall !== null;
   const startCall = (kind: CallKind) => enterCall({ conversationId, kind, title, partnerId });
 
-  if (liveCall && !ongoingCall) {
-    return (
-      <Button
-        label={t("join")}
-        variant="lime"
-        size="small"
-        isDisabled={isDisabled}
-        onPress={() => startCall("audio")}
-      />
-    );
-  }
   return (
     <View style={styles.buttons}>
       <IconButton

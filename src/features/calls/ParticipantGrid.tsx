@@ -28,7 +28,9 @@ function ParticipantTile({ userId, videoSource, isMuted, isConnected, isMirrored
       {videoSource ? (
         <CallVideo source={videoSource} isMirrored={isMirrored} />
       ) : (
-        <UserAvatar userId={userId} size="large" />
+        <View style={styles.avatar}>
+          <UserAvatar userId={userId} size="large" />
+        </View>
       )}
       <View style={styles.nameTag}>
         {isMuted && <Icon name="microphoneOff" size="tiny" tone="onMedia" />}
@@ -80,6 +82,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.media,
     backgroundColor: darkColors.surface,
   },
+  // Clears the name tag in a short tile.
+  avatar: { marginBottom: spacing.xxl },
   nameTag: {
     position: "absolute",
     left: spacing.sm,

@@ -37,12 +37,9 @@ export function useRingingCalls(): Call[] {
   return calls;
 }
 
-/** The conversation's live call. Null listens to nothing. */
-export function useLiveCall(conversationId: string | null): Call | undefined {
+export function useLiveCall(conversationId: string): Call | undefined {
   const session = useSession();
   const [calls, setCalls] = useState<Call[]>([]);
-  useEffect(() => {
-    if (conversationId) return listenToLiveCalls(session, conversationId, setCalls);
-  }, [session, conversationId]);
+  useEffect(() => listenToLiveCalls(session, conversationId, setCalls), [session, conversationId]);
   return calls.find((call) => call.conversationId === conversationId);
 }

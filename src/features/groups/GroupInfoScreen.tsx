@@ -34,7 +34,12 @@ function GroupInfo({ group }: { group: Conversation }) {
   const [menu, setMenu] = useState<{ userId: string; isOpen: boolean } | null>(null);
   const canManage = group.type === "group" && group.adminIds.includes(ownId) && !isSuspended;
   const memberIds = [...new Set([ownId, ...group.adminIds, ...group.memberIds])];
-  const adminTag = <Tag label={t(group.type === "plan" ? "host" : "admin")} variant="lime" />;
+  const adminTag =
+    group.type === "plan" ? (
+      <Tag label={t("host")} variant="yellow" />
+    ) : (
+      <Tag label={t("admin")} variant="lime" />
+    );
 
   return (
     <>

@@ -71,7 +71,7 @@ describe("a new group", () => {
   it("names someone who cannot be added, and continues without them", async () => {
     await firestore.doc(`users/${tomas.userId}`).update({ messagePolicy: "friends" });
     const app = await renderNewGroup();
-    await app.type("Search by name or handle", "tom");
+    await app.type("Name or handle", "tom");
     await app.press(/^Tomás Ortega/);
     await submitTitle(app, "Lab team");
     await app.findByText(/^Tomás Ortega can't be added/);

@@ -17,7 +17,7 @@ function Sentence({ text, emphasis }: { text: string; emphasis: string }) {
   const start = Math.max(0, text.lastIndexOf(emphasis));
   const end = start + emphasis.length;
   return (
-    <Text numberOfLines={3}>
+    <Text>
       {text.slice(0, start)}
       <Text variant="bodyStrong">{text.slice(start, end)}</Text>
       {text.slice(end)}

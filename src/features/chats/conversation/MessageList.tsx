@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useState, type ReactElement, type RefObject } from "react";
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
@@ -51,6 +51,7 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
   const { conversation } = useThreadActions();
   const [initialIndex] = useState(() => findInitialIndex(rows));
   const [isAtEnd, setIsAtEnd] = useState(initialIndex === undefined);
+  const isExactlyAtEnd = useRef(isAtEnd);
   const unreadCount = useMarkRead(conversation.id, isAtEnd);
 
   const lastRow = rows.at(-1);
@@ -61,7 +62,16 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
   }, [listRef, sendingKey]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < END_DISTANCE);
+    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isExactlyAtEnd.current = distance < 1;
+    setIsAtEnd(distance < END_DISTANCE);
+  }
+
+  // FlashList misses some growth of a row, such as a transcript that arrives. `isAtEnd` would not
+  // do here: rows that are measured while the user starts to scroll up would pull the list back.
+  function handleContentResize() {
+    if (isExactlyAtEnd.current)
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   // The keyboard and a growing input shrink the list, which must not cover its latest message.
@@ -86,6 +96,7 @@ export function MessageList({ listRef, rows, header, onStartReached }: MessageLi
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onContentSizeChange={handleContentResize}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

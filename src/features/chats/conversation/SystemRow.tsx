@@ -28,7 +28,7 @@ export const SystemRow = memo(function SystemRow({ message }: { message: Display
         </Text>
         {eventType === "call" && (
           <Text variant="caption" tone="onSurfaceCaption">
-            {formatDate(sentAt, "time")}
+            · {formatDate(sentAt, "time")}
           </Text>
         )}
       </View>
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import type { Conversation } from "@domain/chats/conversation";
 import { LoadingPlaceholder } from "@/components/LoadingPlaceholder";
 import { OfflineNotice } from "@/components/ui/Notice";
 import { useStopVoicePlaybackOnRemoval } from "@/features/attachments/useVoicePlayback";
+import { LiveCallBanner } from "@/features/calls/LiveCallBanner";
 import { SafetyNumberWarning } from "@/features/groups/SafetyNumberWarning";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { playSelectionHaptic } from "@/services/haptics";
@@ -84,11 +85,16 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
     }
     if (hasFullHistory) return <EmptyThread conversation={conversation} canSend={canSend} />;
     if (isOnline && failureReason) return header;
-    return <LoadingPlaceholder failureReason={null} skeleton={<ThreadSkeleton />} />;
+    return (
+      <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.placeholder}>
+        <LoadingPlaceholder failureReason={null} skeleton={<ThreadSkeleton />} />
+      </ScrollView>
+    );
   }
 
   return (
     <ThreadContext value={actions}>
+      {canSend && conversation.type !== "direct" && <LiveCallBanner group={conversation} />}
       <View style={!isOnline && styles.offline}>
         <OfflineNotice />
       </View>
@@ -107,4 +113,8 @@ export function ThreadView({ conversation }: { conversation: Conversation }) {
   );
 }
 
-const styles = StyleSheet.create({ offline: { paddingTop: spacing.sm }, messages: { flex: 1 } });
+const styles = StyleSheet.create({
+  offline: { paddingTop: spacing.sm },
+  messages: { flex: 1 },
+  placeholder: { flexGrow: 1 },
+});
