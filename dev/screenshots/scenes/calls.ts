@@ -4,6 +4,7 @@ import { getPairId } from "@domain/friends/relationship";
 import { enterCall, type ActiveCall } from "@/features/calls/activeCall";
 import { createFakeCallMedia } from "../../../test/fakes/callMedia";
 import { moveRingDeadlineToNow, readLatestCall } from "../../../test/support/callFactories";
+import { deleteStoredMessages } from "../../../test/support/chatFactories";
 import { openHeadlessSession } from "../../headless/headlessServices";
 import { writeConversation } from "../../seed/chatWriters";
 import { getSeededIdentity } from "../../seed/students";
@@ -15,8 +16,11 @@ const DIRECT_ID = getPairId("hana", "omar");
 const GROUP_ID = "greenhouse-crew";
 const GROUP_HANDLES = ["omar", "sofia", "kwame", "zara"];
 
-function writeChat(handles: string[], fields?: Partial<Conversation>) {
-  return writeConversation([getSeededIdentity("hana"), ...handles.map(getSeededIdentity)], fields);
+/** Writes Hana's chat with `handles`, without the calls of an earlier run. */
+async function writeChat(handles: string[], fields?: Partial<Conversation>): Promise<void> {
+  const others = handles.map(getSeededIdentity);
+  const { id } = await writeConversation([getSeededIdentity("hana"), ...others], fields);
+  await deleteStoredMessages(id);
 }
 
 async function joinCall(handle: string, conversationId: string, kind: CallKind) {
@@ -34,7 +38,7 @@ export const scenes: Scene[] = [
     name: "call",
     login: "hana",
     path: `/chats/${DIRECT_ID}`,
-    prepare: async () => void (await writeChat(["omar"])),
+    prepare: () => writeChat(["omar"]),
     async play({ page, capture, press, waitForText, setOnline, t }) {
       await press(t("calls:start.audio"));
       await waitForText(t("calls:phases.ringing"));
@@ -83,7 +87,7 @@ export const scenes: Scene[] = [
     name: "call-permission",
     login: "hana",
     path: `/chats/${DIRECT_ID}?refuse=microphone`,
-    prepare: async () => void (await writeChat(["omar"])),
+    prepare: () => writeChat(["omar"]),
     async play({ page, capture, press, waitForText, t }) {
       await press(t("calls:start.audio"));
       await waitForText(t("calls:endReasons.microphoneDenied"));

@@ -3,6 +3,7 @@ import { getBlockId, getPairId } from "@domain/friends/relationship";
 import { MINUTE_MS } from "@domain/time";
 import { tombstoneMessage } from "../../../functions/src/chats/messages";
 import { firestore } from "../../../functions/src/core/firebase";
+import { deleteStoredMessages } from "../../../test/support/chatFactories";
 import {
   createMessageFields,
   writeConversation,
@@ -27,7 +28,10 @@ function longPressText(page: Page, text: string): Promise<void> {
 
 /** Replaces the direct chat of two students with an empty one. */
 async function resetDirectChat(handle: string, otherHandle: string) {
-  await firestore.recursiveDelete(firestore.doc(`conversations/${getPairId(handle, otherHandle)}`));
+  const conversationId = getPairId(handle, otherHandle);
+  // `recursiveDelete` commits each message separately, which can exceed its deadline in the emulator.
+  await deleteStoredMessages(conversationId);
+  await firestore.recursiveDelete(firestore.doc(`conversations/${conversationId}`));
   const devices = [getSeededIdentity(handle), getSeededIdentity(otherHandle)] as const;
   return writeConversation([...devices], { createdAt: Date.now() - 300 * MINUTE_MS });
 }

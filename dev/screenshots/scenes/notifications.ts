@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import type { Route } from "playwright-core";
 import { languageSchema } from "@domain/accounts/user";
 import { i18n } from "@/locales/i18n";
@@ -6,14 +7,17 @@ import { seedNotifications } from "../../seed/seedNotifications";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
 
-/** Answers a poll of the stand-in gateway with one push. */
-function deliverPush(route: Route): Promise<void> {
+const PUSH_INTERVAL_MS = 1000;
+
+/** Answers each poll of the stand-in gateway with a push, so that the banner outlasts a capture. */
+async function deliverPush(route: Route): Promise<void> {
+  await delay(PUSH_INTERVAL_MS);
   const push = {
     title: "Elena Petrova",
     body: getPushBody("friendRequest", languageSchema.parse(i18n.language)),
     data: { type: "friendRequest", targetId: "elena" },
   };
-  return route.fulfill({ headers: { "access-control-allow-origin": "*" }, json: [push] });
+  await route.fulfill({ headers: { "access-control-allow-origin": "*" }, json: [push] });
 }
 
 export const scenes: Scene[] = [
@@ -72,12 +76,12 @@ export const scenes: Scene[] = [
       await waitForText(t("notifications:empty.title"));
       await capture("empty");
 
-      const poll = new Promise<Route>((resolve) => void page.route("**/push/*", resolve));
+      await page.route("**/push/*", deliverPush);
       await page.reload();
       await waitForText(t("notifications:empty.title"));
-      await deliverPush(await poll);
       await waitForText("Elena Petrova");
       await capture("banner");
+      await page.unroute("**/push/*");
 
       await page.route(FIRESTORE_LISTEN_URL, () => {});
       await page.goto("/settings/notifications");
