@@ -9,14 +9,25 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 interface Observer<Value> {
   onValue(value: Value): void;
-  /** The listener has ended. A rule's denial has the reason `forbidden`. */
+  /** The listener has ended, or a document is malformed. A rule's denial has the reason `forbidden`. */
   onFailure(reason: string): void;
+}
+
+/** An error thrown from a snapshot callback is uncaught, which ends a release build. */
+function emitParsedValue<Value>(observer: Observer<Value>, parseValue: () => Value): void {
+  let value: Value;
+  try {
+    value = parseValue();
+  } catch (error) {
+    return observer.onFailure(getFailureReason(error));
+  }
+  observer.onValue(value);
 }
 
 export function listenToDocument<Schema extends z.ZodType>(
   reference: DocumentReference,
   schema: Schema,
-  { onValue, onFailure }: Observer<z.output<Schema> | null>,
+  observer: Observer<z.output<Schema> | null>,
 ): () => void {
   return onSnapshot(
     reference,
@@ -24,29 +35,29 @@ export function listenToDocument<Schema extends z.ZodType>(
     (snapshot) => {
       if (snapshot.metadata.fromCache && !snapshot.metadata.hasPendingWrites) return;
       const data = () => snapshot.data({ serverTimestamps: "estimate" });
-      onValue(parseOptionalDocument(schema, { id: snapshot.id, data }));
+      emitParsedValue(observer, () => parseOptionalDocument(schema, { id: snapshot.id, data }));
     },
-    (error) => onFailure(getFailureReason(error)),
+    (error) => observer.onFailure(getFailureReason(error)),
   );
 }
 
 export function listenToQuery<Schema extends z.ZodType>(
   query: Query,
   schema: Schema,
-  { onValue, onFailure }: Observer<z.output<Schema>[]>,
+  observer: Observer<z.output<Schema>[]>,
 ): () => void {
   return onSnapshot(
     query,
     LISTEN_OPTIONS,
     (snapshot) => {
       if (snapshot.metadata.fromCache) return;
-      onValue(
+      emitParsedValue(observer, () =>
         snapshot.docs.map((document) => {
           const data = () => document.data({ serverTimestamps: "estimate" });
           return parseDocument(schema, { id: document.id, data });
         }),
       );
     },
-    (error) => onFailure(getFailureReason(error)),
+    (error) => observer.onFailure(getFailureReason(error)),
   );
 }
