@@ -1,5 +1,6 @@
 import { deleteMessage, getOutbox, sendMessage } from "@/features/chats/sending/outbox";
 import { discardPendingPost, getPostChannel, queuePost } from "@/features/feed/postChannel";
+import { getUploadRemovalChannel } from "@/services/media/abandonUpload";
 import { getMediaKey, stageMedia } from "@/services/media/stagedMedia";
 import { PermanentFailure } from "@/services/queue/queueTypes";
 import { createTestDirectChat } from "../support/chatFactories";
@@ -38,6 +39,16 @@ it("removes the partial upload of a failed post that is discarded", async () => 
   await discardPendingPost(session, item);
 
   await waitUntil(async () => expect(await isMediaStored({ key })).toBe(false));
+});
+
+it("keeps the uploads of a discarded post whose write may have landed", async () => {
+  const { session, staged, key } = await stageFailingPhoto();
+  session.network.setState({ isOnline: false });
+  const payload = { media: [staged], uploaded: [{ ...staged, key }] };
+
+  await discardPendingPost(session, { id: "post", orderKey: "post", reason: "offline", payload });
+
+  expect(getUploadRemovalChannel(session).store.getState().items).toEqual([]);
 });
 
 it("removes the partial upload of a failed message that is deleted", async () => {

@@ -82,7 +82,14 @@ export function isUploadCancellable({ status, payload }: QueueItem<PendingPost>)
 /** Drops a post that is not being sent, with its files on the device and in the media store. */
 export async function discardPendingPost(session: Session, item: QueueItem<PendingPost>) {
   await getPostChannel(session).remove(item.id);
+  const { media, uploaded } = item.payload;
+  // Unless the rules denied it, a write whose reply was lost may have published the uploads.
+  const mayBePublished = uploaded.length === media.length && item.reason !== "forbidden";
   await Promise.all(
-    item.payload.media.map((staged) => abandonUpload(session, staged, item.orderKey)),
+    media.map((staged) =>
+      mayBePublished
+        ? discardStagedMedia(session, staged)
+        : abandonUpload(session, staged, item.orderKey),
+    ),
   );
 }
