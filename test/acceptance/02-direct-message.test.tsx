@@ -11,7 +11,7 @@ it("delivers a first message live, and shows its sender Delivered and then Read"
   const sender = await renderApp(maya);
   await sender.press("Chats");
   await sender.press("New chat");
-  await sender.type("Search by name or handle", "tomas");
+  await sender.type("Name or handle", "tomas");
   await sender.press(/Tomás Ortega/);
   await sender.type("Message", TEXT);
   // Only the app that was rendered last takes input, so the message is held until both are open.

@@ -67,7 +67,7 @@ it(
     await waitUntilSearchable(university.id, 2);
 
     await pressButton(maya, "New chat");
-    await maya.getByLabel("Search by name or handle").fill("tomas");
+    await maya.getByLabel("Name or handle").fill("tomas");
     await pressButton(maya, /Tomás Ortega/);
     await sendMessage(maya, "Are you coming on Friday?");
     await pressButton(tomas, /Are you coming on Friday\?/);

@@ -45,7 +45,7 @@ it("opens the profile of a classmate who was found without accents", async () =>
   await syncSearchEntry(tomas.userId);
   const app = await renderAppAt("search", maya);
 
-  await app.type("Search by name or handle", "TOMAS");
+  await app.type("Name or handle", "TOMAS");
   await app.press(/Tomás Ortega/);
 
   expect(await app.findByRole("button", { name: "Add friend" })).toBeOnTheScreen();
@@ -56,7 +56,7 @@ it("repeats a failed search on Retry", async () => {
   const app = await renderAppAt("search", maya);
   await app.findByText("Find your people");
   app.proxy.setMode("down");
-  await app.type("Search by name or handle", "nobody");
+  await app.type("Name or handle", "nobody");
   await app.findByText(/Can't reach Quadside/);
   app.proxy.setMode("up");
 
