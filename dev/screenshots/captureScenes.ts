@@ -105,23 +105,29 @@ async function playScene(
   }
 }
 
-/** Usage: `[pattern] [--variant standard|narrow]`. The pattern is matched against scene names. */
+/**
+ * Usage: `[pattern] [--variant standard|narrow]`. The pattern is matched against scene names.
+ * Of `--shard-count` processes, each plays the scenes of its `--shard-index`.
+ */
 async function captureScenes(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { variant: { type: "string" } },
+    options: {
+      variant: { type: "string" },
+      "shard-index": { type: "string", default: "0" },
+      "shard-count": { type: "string", default: "1" },
+    },
     allowPositionals: true,
   });
   const pattern = new RegExp(positionals[0] ?? "");
   const scenes = (await loadScenes()).filter((scene) => pattern.test(scene.name));
-  const variantNames = (["narrow", "standard"] as const).filter(
-    (name) => (values.variant ?? name) === name,
-  );
+  const plays = (["narrow", "standard"] as const)
+    .filter((variantName) => (values.variant ?? variantName) === variantName)
+    .flatMap((variantName) => scenes.map((scene) => ({ scene, variantName })))
+    .filter((_, index) => index % Number(values["shard-count"]) === Number(values["shard-index"]));
   const browser = await launchBrowser();
   let failureCount = 0;
-  for (const variantName of variantNames) {
-    for (const scene of scenes) {
-      if (!(await playScene(browser, scene, variantName))) failureCount += 1;
-    }
+  for (const { scene, variantName } of plays) {
+    if (!(await playScene(browser, scene, variantName))) failureCount += 1;
   }
   await browser.close();
   process.exit(failureCount > 0 ? 1 : 0);

@@ -1,6 +1,11 @@
+import { firestore } from "../../../functions/src/core/firebase";
 import { playWhileSuspended } from "../playWhileSuspended";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
+
+async function setLinks(userId: string, links: unknown): Promise<void> {
+  await firestore.doc(`profiles/${userId}`).update({ links });
+}
 
 export const scenes: Scene[] = [
   {
@@ -126,6 +131,60 @@ export const scenes: Scene[] = [
       await press(t("people:blocks.unblock"));
       await waitForText(t("people:blocks.empty.title"));
       await capture("blocked-list-empty");
+    },
+  },
+  {
+    name: "blocked-error",
+    login: "finn",
+    path: "/blocked",
+    prepare: (page) => failListeners(page, "blocks"),
+    async play({ capture, waitForText, t }) {
+      await waitForText(t("actions.retry"));
+      await capture("list");
+    },
+  },
+  {
+    name: "blocked-uncached",
+    login: "finn",
+    path: "/blocked",
+    prepare: (page) => holdListeners(page, /blocks/),
+    async play({ capture, setOnline, waitForText, t }) {
+      await waitForText(t("people:blocks.title"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+    },
+  },
+  {
+    name: "profile-edit-uncached",
+    login: "finn",
+    path: "/friends",
+    async play({ capture, page, press, setOnline, waitForText, t }) {
+      await waitForText(t("people:friends.empty.title"));
+      await holdListeners(page, /profiles/);
+      await press(t("actions.back"));
+      await press(t("tabs.Profile"));
+      await press(t("people:profile.edit"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+    },
+  },
+  {
+    name: "profile-error",
+    login: "finn",
+    path: "/profile",
+    // A profile that does not match its schema cannot be loaded.
+    prepare: () => setLinks("finn", "malformed"),
+    async play({ capture, press, waitForText, t }) {
+      try {
+        await waitForText(t("actions.retry"));
+        await capture("own");
+        await press(t("people:profile.edit"));
+        await capture("edit");
+      } finally {
+        await setLinks("finn", []);
+      }
     },
   },
   {
