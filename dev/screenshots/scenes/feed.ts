@@ -6,6 +6,7 @@ import { getSeededIdentity } from "../../seed/students";
 import { playWhileSuspended } from "../playWhileSuspended";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
+import { createUnloadedScene } from "../unloadedScene";
 
 const NEW_POST_ID = "post-liwei-umbrella";
 const HIDDEN_POST_ID = "post-maya-hidden";
@@ -154,6 +155,7 @@ export const scenes: Scene[] = [
       await capture("edit");
     },
   },
+  createUnloadedScene("feed-unloaded-post", "posts/post-priya-tower", "commentCount"),
   {
     name: "feed-missing-post",
     login: "maya",

@@ -1,11 +1,7 @@
-import { firestore } from "../../../functions/src/core/firebase";
+import { playWhileMalformed } from "../playWhileMalformed";
 import { playWhileSuspended } from "../playWhileSuspended";
 import { FIRESTORE_LISTEN_URL, type Scene } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
-
-async function setLinks(userId: string, links: unknown): Promise<void> {
-  await firestore.doc(`profiles/${userId}`).update({ links });
-}
 
 export const scenes: Scene[] = [
   {
@@ -173,19 +169,14 @@ export const scenes: Scene[] = [
   {
     name: "profile-error",
     login: "finn",
-    path: "/profile",
-    // A profile that does not match its schema cannot be loaded.
-    prepare: () => setLinks("finn", "malformed"),
-    async play({ capture, press, waitForText, t }) {
-      try {
+    play: ({ capture, press, waitForText, t }) =>
+      playWhileMalformed("profiles/finn", "links", async () => {
+        await press(t("tabs.Profile"));
         await waitForText(t("actions.retry"));
         await capture("own");
         await press(t("people:profile.edit"));
         await capture("edit");
-      } finally {
-        await setLinks("finn", []);
-      }
-    },
+      }),
   },
   {
     name: "profile-locked",

@@ -4,6 +4,7 @@ import { NORTHFIELD } from "../../seed/students";
 import { playWhileSuspended } from "../playWhileSuspended";
 import type { Scene, SceneContext } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
+import { createUnloadedScene } from "../unloadedScene";
 
 async function grantLocation(page: Page): Promise<void> {
   const { lat: latitude, lng: longitude } = NORTHFIELD.campusCenter;
@@ -165,6 +166,7 @@ export const scenes: Scene[] = [
       }
     },
   },
+  createUnloadedScene("plans-unloaded-detail", "plans/bouldering", "description"),
   createLinkScene("lawn-cinema", "cancelled"),
   createLinkScene("pub-quiz", "past"),
   createLinkScene("no-such-plan", "missing"),

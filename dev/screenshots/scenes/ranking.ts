@@ -1,8 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { getRankingPath, getWeekPeriod } from "@domain/tokens/ranking";
+import { ALL_TIME_PERIOD, getRankingPath, getWeekPeriod } from "@domain/tokens/ranking";
 import { firestore } from "../../../functions/src/core/firebase";
 import { rebuildLeaders } from "../../../functions/src/tokens/scores";
 import { LAKESIDE } from "../../seed/students";
+import { playWhileMalformed } from "../playWhileMalformed";
 import type { Scene, SceneContext } from "../scene";
 import { failListeners, holdListeners } from "../sceneListeners";
 
@@ -69,6 +70,15 @@ export const scenes: Scene[] = [
       await setOnline(false);
       await press(t("tokens:ranking.allTime"));
       await capture("offline");
+      await playWhileMalformed(
+        getRankingPath(LAKESIDE.id, ALL_TIME_PERIOD),
+        "leaders",
+        async () => {
+          await setOnline(true);
+          await waitForText(t("actions.retry"));
+          await capture("failed");
+        },
+      );
     },
   },
 ];

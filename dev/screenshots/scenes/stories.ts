@@ -1,6 +1,6 @@
 import { firestore } from "../../../functions/src/core/firebase";
 import type { Scene, SceneContext } from "../scene";
-import { failListeners } from "../sceneListeners";
+import { failListeners, holdListeners } from "../sceneListeners";
 
 const VIEWER_ID = "priya";
 
@@ -69,6 +69,24 @@ export const scenes: Scene[] = [
       await capture("failed");
     }),
     prepare: (page) => failListeners(page, "feedEntries"),
+  },
+  {
+    name: "story-views-unloaded",
+    login: "maya",
+    path: "/stories/maya",
+    prepare: (page) => failListeners(page, "views"),
+    async play(context) {
+      const { page, capture, press, setOnline, waitForText, t } = context;
+      await pauseStory(context, "The green route finally went");
+      await press(t("stories:views.title"));
+      await waitForText(t("actions.retry"));
+      await capture("failed");
+      await holdListeners(page, /views/);
+      await press(t("actions.retry"));
+      await capture("loading");
+      await setOnline(false);
+      await capture("offline");
+    },
   },
   {
     name: "story-own",
