@@ -14,6 +14,7 @@ import { findUnnamedControls } from "./unnamedControls";
 const SCENE_DIRECTORY = join(__dirname, "scenes");
 /** Lets sheets finish opening, lists measure their rows and images fade in. */
 const SETTLE_DELAY_MS = 350;
+const LONG_PRESS_DURATION_MS = 1000;
 
 const VARIANTS = {
   standard: { language: "en", viewport: PHONE_VIEWPORT },
@@ -65,6 +66,13 @@ function createSceneContext(page: Page, scene: Scene, variantName: VariantName):
       const findByRole = (role: "button" | "tab" | "link") =>
         page.getByRole(role, { name, exact: true });
       await findByRole("button").or(findByRole("tab")).or(findByRole("link")).last().click();
+    },
+    async longPressText(text) {
+      const element = page.getByText(text).filter({ visible: true }).last();
+      await element.hover();
+      // A list that still scrolls would cancel the press.
+      await waitUntilSettled();
+      await element.click({ delay: LONG_PRESS_DURATION_MS });
     },
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     async setOnline(isOnline) {

@@ -9,6 +9,8 @@ export interface SceneContext {
   capture(stateName: string): Promise<void>;
   /** Presses the last visible button, tab or link with this accessible name. */
   press(name: string | RegExp): Promise<void>;
+  /** Holds the last visible element with this text. */
+  longPressText(text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
 }

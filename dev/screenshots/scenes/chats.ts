@@ -6,7 +6,7 @@ export const scenes: Scene[] = [
     name: "chats",
     login: "maya",
     path: "/chats",
-    async play({ page, capture, press, waitForText, setOnline, t }) {
+    async play({ longPressText, page, capture, press, waitForText, setOnline, t }) {
       await waitForText("See you at the terrace");
       await capture("full");
       await press(t("chats:filters.unread"));
@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
       await press(t("actions.clear"));
       await setOnline(false);
       await capture("offline");
-      await page.getByText("Priya Nair").last().click({ delay: 700 });
+      await longPressText("Priya Nair");
       await capture("menu");
     },
   },

@@ -1,4 +1,3 @@
-import type { Page } from "playwright-core";
 import { getBlockId, getPairId } from "@domain/friends/relationship";
 import { MINUTE_MS } from "@domain/time";
 import { tombstoneMessage } from "../../../functions/src/chats/messages";
@@ -20,10 +19,6 @@ const LONG_CHAT_LENGTH = 70;
 
 function getChatPath(handle: string, otherHandle: string): string {
   return `/chats/${getPairId(handle, otherHandle)}`;
-}
-
-function longPressText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).last().click({ delay: 700 });
 }
 
 /** Replaces the direct chat of two students with an empty one. */
@@ -96,10 +91,10 @@ export const scenes: Scene[] = [
     name: "conversation",
     login: "maya",
     path: getChatPath("maya", "priya"),
-    async play({ page, capture, press, waitForText, setOnline, t }) {
+    async play({ longPressText, page, capture, press, waitForText, setOnline, t }) {
       await waitForText("Celebration coffee at five?");
       await capture("full");
-      await longPressText(page, "Celebration coffee at five?");
+      await longPressText("Celebration coffee at five?");
       await capture("message-menu");
       await setOnline(false);
       await press(new RegExp(`${t("chats:menu.reply")}$`));
@@ -126,10 +121,10 @@ export const scenes: Scene[] = [
     name: "conversation-group",
     login: "maya",
     path: "/chats/group-flat-12",
-    async play({ page, capture, press, waitForText, t }) {
+    async play({ longPressText, capture, press, waitForText, t }) {
       await waitForText("Who took my oat milk");
       await capture("full");
-      await longPressText(page, "garlic bread");
+      await longPressText("garlic bread");
       await capture("message-menu");
       await press(new RegExp(`${t("chats:menu.deleteForEveryone")}$`));
       await capture("delete");

@@ -101,9 +101,9 @@ export const scenes: Scene[] = [
     name: "group-chat",
     login: "maya",
     path: FLAT_PATH,
-    async play({ page, capture, press, waitForText, t }) {
+    async play({ longPressText, capture, press, waitForText, t }) {
       await waitForText("Who took my oat milk");
-      await page.getByText("garlic bread").click({ delay: 600 });
+      await longPressText("garlic bread");
       await press(new RegExp(t("chats:menu.readBy")));
       await waitForText(t("groups:readBy.read", { total: 3 }));
       await capture("read-by");
