@@ -83,7 +83,10 @@ export function AssistantScreen() {
       />
       <View style={styles.content}>{renderContent()}</View>
       {remainingCount === 0 && !isStreaming && (
-        <Notice hasGutter icon="pending" message={t("quotaExhausted")} />
+        // The notice shortens the list, which would hide the end of the last answer.
+        <View onLayout={() => listRef.current?.scrollToEnd()}>
+          <Notice hasGutter icon="pending" message={t("quotaExhausted")} />
+        </View>
       )}
       <QuestionBar
         leading={
