@@ -1,4 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
+import { getQuotaReference } from "../../../functions/src/assistant/quota";
 import { setQuestionCount } from "../../../test/support/assistantFactories";
 import { createTestCampus } from "../../../test/support/factories";
 import { renderApp } from "../../../test/support/renderApp";
@@ -14,7 +15,14 @@ async function openAssistant({ questionCount = 0 } = {}) {
   const app = await renderApp(maya);
   await app.press("Assistant");
   await app.findByText("Ask me anything");
-  return app;
+  return Object.assign(app, { university, maya });
+}
+
+function waitForHeldQuestion({ maya }) {
+  return waitUntil(async () => {
+    const quota = await getQuotaReference(maya.userId).get();
+    expect(quota.get("heldUntil")).toBeGreaterThan(0);
+  });
 }
 
 async function askQuestion(app, question) {
@@ -29,6 +37,25 @@ it("streams an answer and counts it against the quota", async () => {
 
   expect(await app.findByText(/I'm a stand-in/)).toBeOnTheScreen();
   expect(await app.findByText("29 left today")).toBeOnTheScreen();
+});
+
+it("prepares a question while it shows the suggestions", async () => {
+  const app = await openAssistant();
+
+  await waitForHeldQuestion(app);
+});
+
+it("prepares the next question while it is typed", async () => {
+  const app = await openAssistant();
+  await waitForHeldQuestion(app);
+  await askQuestion(app, "Who is Priya?");
+  await app.findByText("Copy");
+  // This also ends any hold.
+  await setQuestionCount(app.maya, app.university, 1);
+
+  await app.type("Ask a question", "W");
+
+  await waitForHeldQuestion(app);
 });
 
 it("opens the plan form with an idea from the answer", async () => {
