@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from "../ports";
@@ -9,6 +10,7 @@ import type { ProcessGroup } from "./processGroup";
 
 const FIRST_PORT_OFFSET = 10_000;
 const PORT_OFFSET_STEP = 1000;
+const MAX_BACKEND_COUNT = 4;
 
 /** Starts `emulatorNames` on the project that `writeFirebaseProject` and the build have written. */
 export async function startEmulators(
@@ -80,14 +82,18 @@ export async function startBackend(
   ]);
 }
 
-/** Starts `backendCount` backends on ports of their own, unless `PORT_OFFSET` names a running one. */
+/**
+ * Starts a backend for each of `jobCount` parallel jobs, as far as the cores allow, on ports of its
+ * own. If `PORT_OFFSET` names a running backend, that is the only one.
+ */
 export async function provideBackends(
   group: ProcessGroup,
-  backendCount = 1,
+  jobCount = 1,
 ): Promise<{ portOffsets: [number, ...number[]]; isReused: boolean }> {
   const runningOffset = process.env.PORT_OFFSET;
   if (runningOffset !== undefined) return { portOffsets: [Number(runningOffset)], isReused: true };
 
+  const backendCount = Math.min(jobCount, availableParallelism(), MAX_BACKEND_COUNT);
   const portOffsets: [number, ...number[]] = [FIRST_PORT_OFFSET];
   while (portOffsets.length < backendCount)
     portOffsets.push(FIRST_PORT_OFFSET + portOffsets.length * PORT_OFFSET_STEP);

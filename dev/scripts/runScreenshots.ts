@@ -1,11 +1,8 @@
-import { availableParallelism } from "node:os";
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
 import { provideBackends, seedBackend } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
-
-const MAX_SHARD_COUNT = 4;
 
 const captureArguments = process.argv.slice(2);
 
@@ -13,8 +10,7 @@ runScript(async (group) => {
   findChromium();
   // Scenes change the seeded campus while they play, so each shard needs a backend of its own.
   const hasPattern = captureArguments.length > 0;
-  const shardCount = hasPattern ? 1 : Math.min(availableParallelism(), MAX_SHARD_COUNT);
-  const { portOffsets, isReused } = await provideBackends(group, shardCount);
+  const { portOffsets, isReused } = await provideBackends(group, hasPattern ? 1 : Infinity);
 
   async function captureShard(portOffset: number, shardIndex: number): Promise<number> {
     if (!isReused)

@@ -1,13 +1,10 @@
 import { execFileSync } from "node:child_process";
-import { availableParallelism } from "node:os";
 import { listMissingIndexes } from "../backend/checkIndexes";
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
 import { provideBackends } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
-
-const MAX_WORKER_COUNT = 4;
 
 const jestArguments = process.argv.slice(2);
 
@@ -20,8 +17,7 @@ runScript(async (group) => {
 
   // A backend runs one Function at a time, so workers that shared one would wait for each other's
   // triggers. Each gets a backend of its own, in test/support/jest/environment.js.
-  const workerCount = Math.min(availableParallelism(), testPaths.length, MAX_WORKER_COUNT);
-  const { portOffsets, isReused } = await provideBackends(group, workerCount);
+  const { portOffsets, isReused } = await provideBackends(group, testPaths.length);
   if (needsPreview && !isReused) await startMetro(group, portOffsets[0]);
   const exitCode = await group.runCommand({
     command: "jest",
