@@ -18,7 +18,10 @@ const sharedConfig = {
     "^@domain/(.*)$": "<rootDir>/domain/$1",
     "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
   },
-  setupFilesAfterEnv: ["<rootDir>/test/support/jest/setupCleanup.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/test/support/jest/setupGrpc.js",
+    "<rootDir>/test/support/jest/setupCleanup.ts",
+  ],
 };
 
 function createScreenProject(platform) {

@@ -1,13 +1,4 @@
-import { MINUTE_MS } from "@domain/time";
 import { runWithFaults } from "../support/faultRun";
-
-/**
- * The emulator can corrupt a Listen stream, which the SDK takes for RESOURCE_EXHAUSTED and answers
- * with a back-off of up to 90 s. One run reconnects often enough to meet that several times.
- */
-const RUN_TIMEOUT_MS = 6 * MINUTE_MS;
-
-jest.setTimeout(RUN_TIMEOUT_MS + MINUTE_MS);
 
 it("loses, duplicates, reorders and garbles no message while connections drop and clients restart", async () => {
   const options = {
@@ -15,7 +6,7 @@ it("loses, duplicates, reorders and garbles no message while connections drop an
     clientCount: 4,
     messagesPerClient: 10,
     faultPercentage: 40,
-    timeoutMs: RUN_TIMEOUT_MS,
+    timeoutMs: 100_000,
   };
 
   const { faultCount, storedCount, defects } = await runWithFaults(options);
