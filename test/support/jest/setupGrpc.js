@@ -1,3 +1,5 @@
+/* global jest */
+
 // Under load the Firestore emulator sometimes corrupts the frames of a Listen stream. gRPC reports
 // the garbled length as RESOURCE_EXHAUSTED, on which the SDK backs off for up to 90 s: longer than a
 // call rings. Reported as UNAVAILABLE, it is the dropped connection that the SDK resumes at once.
