@@ -15,11 +15,12 @@ const NETWORK_GLOBAL_NAMES = [
   "URLSearchParams",
 ];
 
-/** The variables of this worker's backend. The browser preview is served for the first backend. */
+/** The variables of this worker's backend, or of the one that the browser preview is served for. */
 function selectBackendEnvironment(testPath) {
-  const environments = JSON.parse(process.env.WORKER_ENVIRONMENTS ?? "[]");
-  const isPreviewTest = testPath.includes("/test/preview/");
-  return environments[isPreviewTest ? 0 : Number(process.env.JEST_WORKER_ID) - 1];
+  const { PREVIEW_ENVIRONMENT = "{}", WORKER_ENVIRONMENTS = "[]", JEST_WORKER_ID } = process.env;
+  return testPath.includes("/test/preview/")
+    ? JSON.parse(PREVIEW_ENVIRONMENT)
+    : JSON.parse(WORKER_ENVIRONMENTS)[Number(JEST_WORKER_ID) - 1];
 }
 
 /** Saves Node's network globals, which jest-expo replaces with mocks, for setupScreens.js to restore. */
