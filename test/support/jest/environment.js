@@ -17,10 +17,10 @@ const NETWORK_GLOBAL_NAMES = [
 
 /** The variables of this worker's backend, or of the one that the browser preview is served for. */
 function selectBackendEnvironment(testPath) {
-  const { PREVIEW_ENVIRONMENT = "{}", WORKER_ENVIRONMENTS = "[]", JEST_WORKER_ID } = process.env;
-  return testPath.includes("/test/preview/")
-    ? JSON.parse(PREVIEW_ENVIRONMENT)
-    : JSON.parse(WORKER_ENVIRONMENTS)[Number(JEST_WORKER_ID) - 1];
+  if (testPath.includes("/test/preview/"))
+    return JSON.parse(process.env.PREVIEW_ENVIRONMENT ?? "{}");
+  const environments = JSON.parse(process.env.WORKER_ENVIRONMENTS ?? "[]");
+  return environments[Number(process.env.JEST_WORKER_ID) - 1];
 }
 
 /** Saves Node's network globals, which jest-expo replaces with mocks, for setupScreens.js to restore. */
