@@ -13,7 +13,7 @@ export function createLocalPush(
   { host, ports }: BackendAddress,
   initialPermission: Permission = "askable",
 ): Push {
-  const token = createId();
+  let token = createId();
   const handlers = new Set<(message: PushMessage) => void>();
   let permission = initialPermission;
   let polling: AbortController | null = null;
@@ -47,6 +47,9 @@ export function createLocalPush(
       if (shouldPrompt && permission === "askable") permission = "granted";
       updatePolling();
       return permission === "granted" ? { platform: "android", token } : null;
+    },
+    async unregister() {
+      token = createId();
     },
     onMessage(handler) {
       handlers.add(handler);

@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { usePushUnregistration } from "@/features/notifications/usePushUnregistration";
 import { createNavigationTheme } from "@/styles/libraryThemes";
 import { useTheme } from "@/styles/theme";
 import { CodeEntryScreen } from "./signIn/CodeEntryScreen";
@@ -10,6 +11,7 @@ const Stack = createNativeStackNavigator<SignInRoutes>();
 
 /** The signed-out app. */
 export function SignInFlow() {
+  usePushUnregistration();
   return (
     <NavigationContainer theme={createNavigationTheme(useTheme())}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

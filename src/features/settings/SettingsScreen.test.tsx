@@ -171,4 +171,26 @@ describe("sign-out", () => {
     expect(app.disk.secureStore.values.has("deviceSecretKey")).toBe(false);
     expect(app.disk.plainStorage.values.size).toBe(0);
   });
+
+  it("stops this phone's pushes, also offline", async () => {
+    const { app } = await renderSettings();
+    const unregister = jest.spyOn(app.services.push, "unregister");
+    app.setOnline(false);
+
+    await signOut(app);
+
+    expect(unregister).toHaveBeenCalledTimes(1);
+  });
+
+  it("tries to stop the pushes again when the connection returns", async () => {
+    const { app } = await renderSettings();
+    const unregister = jest.spyOn(app.services.push, "unregister");
+    unregister.mockRejectedValueOnce(new Error("SERVICE_NOT_AVAILABLE"));
+    app.setOnline(false);
+    await signOut(app);
+
+    app.setOnline(true);
+
+    expect(unregister).toHaveBeenCalledTimes(2);
+  });
 });

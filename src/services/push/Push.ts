@@ -15,6 +15,8 @@ export interface Push {
    * `shouldPrompt` is false.
    */
   register(options?: { shouldPrompt: boolean }): Promise<PushToken | null>;
+  /** Has the system deliver nothing to this phone until the next `register`. */
+  unregister(): Promise<void>;
   /** Also passes on the tap that launched the app. Returns the unsubscribe function. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

@@ -67,6 +67,8 @@ export const expoPush: Push = {
     return pushTokenSchema.parse({ platform: type, token: data });
   },
 
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
+
   onMessage(handler) {
     function handleNotification(notification: Notifications.Notification, isTapped: boolean) {
       const message = parseMessage(notification, isTapped);
