@@ -1,6 +1,8 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { AccessibilityInfo, Platform } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
 import { declineCallContract } from "@domain/calls/callables";
 import { firestore } from "../../../functions/src/core/firebase";
 import { createFakeCallMedia } from "../../../test/fakes/callMedia";
@@ -128,6 +130,18 @@ describe("a live call", () => {
     await app.press("Minimise call");
     await app.press("Return to call");
     expect(await app.findByRole("timer")).toBeOnTheScreen();
+  });
+
+  it("follows a drag while it is minimised", async () => {
+    const { app } = await answerCall("audio");
+    await app.press("Minimise call");
+    const pill = await app.findByTestId("minimized-call");
+    fireGestureHandler(getByGestureTestId("minimized-call-drag"), [
+      { translationY: 0 },
+      { translationY: 0 },
+      { translationY: 120 },
+    ]);
+    await waitFor(() => expect(getAnimatedStyle(pill).transform).toEqual([{ translateY: 120 }]));
   });
 
   it("says so when the other person hangs up", async () => {
