@@ -169,19 +169,50 @@ describe("targets", () => {
 });
 
 describe("cache", () => {
-  it("serves the last items after a restart without a connection", async () => {
+  /** Caches posts with `times`, and opens their list again without a connection. */
+  async function restartOffline(times: number[]) {
     const { maya, tomas } = await createTestCampus();
-    await createPosts(tomas, [2, 1]);
+    const posts = await createPosts(tomas, times);
     const disk = createDeviceDisk();
     const firstSession = await openTestSession(maya, createTestServices(disk));
-    await waitForTimes(openList(firstSession), [2, 1]);
+    await waitForTimes(openList(firstSession), times);
     await firstSession.close();
     const services = createTestServices(disk);
     services.connectivity.setOnline(false);
-
     const list = openList(await openTestSession(maya, services));
+    return { list, posts, author: tomas, connectivity: services.connectivity };
+  }
+
+  it("serves the last items after a restart without a connection", async () => {
+    const { list } = await restartOffline([2, 1]);
 
     await waitForTimes(list, [2, 1]);
     expect(list.store.getState().isCurrent).toBe(false);
+  });
+
+  it("keeps the row being read when a page of newer posts has pushed it down", async () => {
+    const { list, posts, author, connectivity } = await restartOffline([2, 1]);
+    await waitForTimes(list, [2, 1]);
+    addCleanup(list.watchItem(posts[1].id));
+    await createPosts(author, listDescending(22, 3));
+    const lastTimes = new Set();
+    list.store.subscribe(({ items }) => lastTimes.add(items?.at(-1)?.createdAt));
+
+    connectivity.setOnline(true);
+
+    await waitForTimes(list, listDescending(22, 1));
+    expect([...lastTimes]).toEqual([1]);
+  });
+
+  it("loads only the newest page for a reader who is still at the top", async () => {
+    const { list, posts, author, connectivity } = await restartOffline([2, 1]);
+    await waitForTimes(list, [2, 1]);
+    posts.forEach((post) => addCleanup(list.watchItem(post.id)));
+    await createPosts(author, listDescending(22, 3));
+
+    connectivity.setOnline(true);
+
+    await waitUntil(() => expect(list.store.getState().isCurrent).toBe(true));
+    expect(list.store.getState().items).toHaveLength(20);
   });
 });

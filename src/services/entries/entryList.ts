@@ -13,6 +13,8 @@ import { createTargetSet } from "./targetSet";
 export const MAX_CACHED_ITEM_COUNT = 2 * PAGE_SIZE;
 /** Denied targets shorten a page. Paging continues until a request has added this many items. */
 const MIN_ADDED_ITEM_COUNT = PAGE_SIZE / 2;
+/** A list that reconnects loads at most this many entries to reach the row being read. */
+const MAX_CATCH_UP_ENTRY_COUNT = 5 * PAGE_SIZE;
 
 /** The sort time of each target, by id. */
 type SortTimes = Map<string, number>;
@@ -90,13 +92,26 @@ export function createEntryList<Item extends { id: string }>(
     handleChange();
   }
 
+  /** Whether the user has scrolled away from the first row, to one that lies past `sortTimes`. */
+  function isReadingPast(sortTimes: SortTimes): boolean {
+    const lastTime = [...sortTimes.values()].at(-1) ?? 0;
+    const rows = listRows();
+    const watchedRows = rows.filter((row) => targets.isWatched(row.item.id));
+    return (
+      watchedRows[0] !== rows[0] &&
+      watchedRows.some((row) => (row.sortTime - lastTime) * direction > 0)
+    );
+  }
+
   function handleChange(): void {
     const isLoaded =
       receivedTimes && targets.load([...receivedTimes.keys(), ...insertedTimes.keys()]);
     if (pages?.getDocuments() && receivedTimes && isLoaded) {
+      const hasMore = pages.hasNextPage();
+      const canCatchUp = hasMore && receivedTimes.size < MAX_CATCH_UP_ENTRY_COUNT;
+      if (canCatchUp && isReadingPast(receivedTimes)) return pages.openNextPage();
       listedTimes = receivedTimes;
       for (const id of listedTimes.keys()) insertedTimes.delete(id);
-      const hasMore = pages.hasNextPage();
       const isShort = hasMore && listRows().length < requestedItemCount;
       if (isShort) pages.openNextPage();
       updateState({ hasMore });

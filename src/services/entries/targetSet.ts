@@ -16,6 +16,7 @@ interface TargetSet<Item> {
   load(ids: string[]): boolean;
   /** Keeps one target live. Returns the release function. */
   watch(id: string): () => void;
+  isWatched(id: string): boolean;
   /** Makes the next `load` read `id` again. */
   invalidate(id: string): void;
   /** Invalidates the targets that were denied. */
@@ -87,6 +88,7 @@ export function createTargetSet<Item>(
         if (loadedIds.has(id)) stopListening(id);
       };
     },
+    isWatched: (id) => watchCounts.has(id),
     invalidate(id) {
       loadedIds.delete(id);
       stopListening(id);
