@@ -1,3 +1,4 @@
+import { parseArgs } from "node:util";
 import { createBackendEnvironment } from "../backend/environment";
 import { findChromium } from "../backend/prerequisites";
 import { runScript } from "../backend/processGroup";
@@ -5,11 +6,12 @@ import { provideBackends, seedBackend } from "../backend/startBackend";
 import { startMetro } from "../backend/startMetro";
 
 const captureArguments = process.argv.slice(2);
+const options = { variant: { type: "string" } } as const;
 
 runScript(async (group) => {
   findChromium();
   // Scenes change the seeded campus while they play, so each shard needs a backend of its own.
-  const hasPattern = captureArguments.length > 0;
+  const hasPattern = parseArgs({ options, allowPositionals: true }).positionals.length > 0;
   const { portOffsets, isReused } = await provideBackends(group, hasPattern ? 1 : Infinity);
 
   async function captureShard(portOffset: number, shardIndex: number): Promise<number> {

@@ -37,7 +37,8 @@ runScript(async (group) => {
     },
   });
 
-  const missingIndexes = new Set((await Promise.all(portOffsets.map(listMissingIndexes))).flat());
+  const indexLists = await Promise.all([...portOffsets, previewOffset].map(listMissingIndexes));
+  const missingIndexes = new Set(indexLists.flat());
   if (missingIndexes.size === 0) return exitCode;
   console.error("The tests ran queries that firestore.indexes.json has no index for:");
   console.error([...missingIndexes].join("\n"));
