@@ -1,6 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-/** Longer than the minute for which the Firestore SDK backs off after a broken stream. */
+/** A backend runs one Function at a time, so a trigger can wait behind those of earlier tests. */
 const TIMEOUT_MS = 100_000;
 const POLL_INTERVAL_MS = 25;
 

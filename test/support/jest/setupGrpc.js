@@ -1,28 +1,18 @@
 /* global jest */
 
-// Under load the Firestore emulator sometimes corrupts the frames of a Listen stream. gRPC reports
-// the garbled length as RESOURCE_EXHAUSTED, on which the SDK backs off for up to 90 s: longer than a
-// call rings. Reported as UNAVAILABLE, it is the dropped connection that the SDK resumes at once.
+// The Firestore SDK takes no gRPC options, so its client gets the interceptor through this mock.
 jest.mock("@grpc/grpc-js", () => {
   const grpc = jest.requireActual("@grpc/grpc-js");
-
-  function onReceiveStatus(status, next) {
-    const isCorrupt = status.details.startsWith("Received message larger than max");
-    next(isCorrupt ? { ...status, code: grpc.status.UNAVAILABLE } : status);
-  }
-
-  function interceptCall(options, nextCall) {
-    return new grpc.InterceptingCall(nextCall(options), {
-      start: (metadata, _listener, next) => next(metadata, { onReceiveStatus }),
-    });
-  }
+  const { createListenInterceptor } = require("../listenStream/listenInterceptor");
 
   function loadPackageDefinition(definition) {
     const packages = grpc.loadPackageDefinition(definition);
     const { v1 } = packages.google.firestore;
     const { Firestore } = v1;
-    v1.Firestore = function createClient(address, credentials, options) {
-      return new Firestore(address, credentials, { ...options, interceptors: [interceptCall] });
+    v1.Firestore = function createInterceptedClient(address, credentials, options) {
+      const createClient = () => new Firestore(address, credentials, options);
+      const interceptors = [createListenInterceptor(grpc, createClient)];
+      return new Firestore(address, credentials, { ...options, interceptors });
     };
     return packages;
   }
