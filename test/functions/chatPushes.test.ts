@@ -1,5 +1,6 @@
 import { createMessageFields } from "../../dev/seed/chatWriters";
 import { firestore } from "../../functions/src/core/firebase";
+import { createNotificationsFunctions } from "../../functions/src/notifications";
 import { notifyOfCall, notifyOfMessage } from "../../functions/src/notifications/chatEvents";
 import { createTestCall } from "../support/callFactories";
 import { createTestDirectChat, createTestGroup } from "../support/chatFactories";
@@ -33,6 +34,18 @@ function pushMessage({ sender, conversation, maya }, content = TEXT) {
 async function pushCall({ sender, conversation, maya }) {
   await notifyOfCall(sender, await createTestCall(conversation, [maya]), Date.now());
 }
+
+it("skips a message of an unknown kind without failing", async () => {
+  const { sender, conversation, maya } = await createChatWithTokens();
+  const reference = firestore.doc(`conversations/${conversation.id}/messages/${createTestId()}`);
+  await reference.set({
+    ...createMessageFields(conversation, maya, reference.id, TEXT),
+    kind: "poll",
+  });
+  const trigger = createNotificationsFunctions({ pushSender: sender }).notifyOfMessage;
+  await trigger.run({ data: await reference.get() });
+  expect(sender.pushes).toEqual([]);
+});
 
 it("pushes the sender's name and nothing of the content", async () => {
   const chat = await createChatWithTokens();

@@ -1,5 +1,5 @@
 import { createHmac } from "node:crypto";
-import { logger } from "firebase-functions";
+import { logger } from "firebase-functions/logger";
 import { requestCodeContract, verifyCodeContract } from "@domain/auth/callables";
 import { getEmailDomain } from "@domain/auth/signIn";
 import { MINUTE_MS } from "@domain/time";

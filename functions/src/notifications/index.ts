@@ -1,3 +1,4 @@
+import { logger } from "firebase-functions/logger";
 import {
   onDocumentCreated,
   onDocumentUpdated,
@@ -46,8 +47,12 @@ export function createNotificationsFunctions(services: FunctionServices) {
 
     notifyOfMessage: onDocumentCreated(
       "conversations/{conversationId}/messages/{messageId}",
-      ({ data }) =>
-        data?.exists && notifyOfMessage(services.pushSender, parseDocument(messageSchema, data)),
+      async ({ data }) => {
+        if (!data?.exists) return;
+        const message = parseDocument(messageSchema.nullable().catch(null), data);
+        if (message) await notifyOfMessage(services.pushSender, message);
+        else logger.warn("the message is malformed and was not pushed", { path: data.ref.path });
+      },
     ),
 
     notifyOfCall: onDocumentCreated(
