@@ -27,6 +27,13 @@ it.each([
   expect(describeEvent(event, senderId)).toBe(expectedText);
 });
 
+it("words an event whose sender has not loaded", () => {
+  const participants = { readerId: "maya", senderId: "tomas", senderName: "", subjectName: "" };
+  const content = { kind: "system", event: { type: "memberLeft" } };
+
+  expect(describeContent(content, participants).text).toBe("Someone left");
+});
+
 it("words an event in the reader's language", async () => {
   await i18n.changeLanguage("es");
 

@@ -43,7 +43,10 @@ function describeCall(
 }
 
 function describeEvent(event: SystemEvent, participants: Participants): Description {
-  const { readerId, senderId, senderName: name, subjectName: subject } = participants;
+  const { readerId, senderId } = participants;
+  // A name is empty until its user has loaded, which offline can be a long time.
+  const name = participants.senderName || t("events.unknownName");
+  const subject = participants.subjectName || t("events.unknownName");
   const voice = senderId === readerId ? "own" : "other";
   const subjectVoice = getEventSubjectId(event) === readerId ? "reader" : voice;
 
