@@ -209,7 +209,8 @@ export const scenes: Scene[] = [
     async play({ capture, page, press, waitForText, t }) {
       await waitForText(t("people:search.prompt.title"));
       await page.route(FIRESTORE_LISTEN_URL, () => {});
-      await page.getByLabel(t("people:search.label")).fill("hana");
+      // Felix has no story and no recent post, so the Feed below has not loaded him.
+      await page.getByLabel(t("people:search.label")).fill("felix");
       await press(t("loading"));
       await capture("skeleton");
     },
