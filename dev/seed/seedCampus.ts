@@ -1,3 +1,5 @@
+import { firestore } from "../../functions/src/core/firebase";
+import { retryClosedTransactions } from "../backend/retryClosedTransactions";
 import { seedAttachments } from "./seedAttachments";
 import { seedAvatars } from "./seedAvatars";
 import { seedCalls } from "./seedCalls";
@@ -32,6 +34,7 @@ const SEED_STEPS: ((now: number) => Promise<void>)[] = [
 ];
 
 async function seedCampus(): Promise<void> {
+  retryClosedTransactions(firestore);
   const now = Date.now();
   for (const runStep of SEED_STEPS) await runStep(now);
   // The clients that some steps sign in would keep the process alive.

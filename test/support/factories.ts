@@ -5,7 +5,10 @@ import { getBlockId, getPairId } from "@domain/friends/relationship";
 import type { Identity } from "@/services/session/identity";
 import { createTestIdentity } from "../../dev/accounts/testLogin";
 import { writeDevice, writeUser, type UserFields } from "../../dev/accounts/writeUser";
+import { retryClosedTransactions } from "../../dev/backend/retryClosedTransactions";
 import { firestore } from "../../functions/src/core/firebase";
+
+retryClosedTransactions(firestore);
 
 // Each jest worker has its own backend, which its tests never clear. So each test makes a
 // university of its own.
